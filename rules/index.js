@@ -1,0 +1,33 @@
+export * from './calendar.js';
+export * from './limits.js';
+export * from './lists.js';
+export * from './messages/index.js';
+export * from './typed.js';
+export * from './validate.js';
+export * as field from './schemas/fields.js';
+
+// Accounts and profiles
+export * from './schemas/account.js';
+export * from './schemas/profile.js';
+
+// Places
+export * from './place.js';
+
+// Finding
+export * from './categories.js';
+export * from './fit.js';
+export * from './schedule.js';
+export * from './score.js';
+export * from './schemas/search.js';
+
+// Hiring
+export * from './moves.js';
+export * from './schemas/hiring.js';
+export * from './schemas/job.js';
+
+// Chat, calls and updates
+export * from './schemas/notification.js';
+
+// Deletion
+
+// ID checks, moderation and support
