@@ -39,8 +39,9 @@ export function diskFiles(root) {
   };
 }
 
-function s3Files({ url, region, accessKeyId, secretAccessKey }) {
+export function s3Files({ url, region, accessKeyId, secretAccessKey }, prefix) {
   const client = new AwsClient({ accessKeyId, secretAccessKey, region, service: 's3', retries: 2 });
+  const locate = (key) => `/${prefix}${checked(key)}`;
 
   /** The reply's body, or null if there is no such file. */
   async function request(method, target, body) {
@@ -57,16 +58,16 @@ function s3Files({ url, region, accessKeyId, secretAccessKey }) {
   }
 
   return {
-    put: async (key, buffer) => void (await request('PUT', `/${checked(key)}`, buffer)),
-    get: async (key) => request('GET', `/${checked(key)}`),
-    remove: async (key) => void (await request('DELETE', `/${checked(key)}`)),
+    put: async (key, buffer) => void (await request('PUT', locate(key), buffer)),
+    get: async (key) => request('GET', locate(key)),
+    remove: async (key) => void (await request('DELETE', locate(key))),
     async *keys() {
-      const query = new URLSearchParams({ 'list-type': 2 });
+      const query = new URLSearchParams({ 'list-type': 2, prefix });
       for (;;) {
         // Our keys hold nothing that XML escapes.
         const page = String(await request('GET', `?${query}`));
         const keys = Array.from(page.matchAll(/<Key>([^<]+)<\/Key>/g), (match) => match[1]);
-        yield* keys;
+        yield* keys.map((key) => key.slice(prefix.length));
         if (!page.includes('<IsTruncated>true</IsTruncated>')) return;
         query.set('start-after', keys.at(-1));
       }
@@ -76,5 +77,5 @@ function s3Files({ url, region, accessKeyId, secretAccessKey }) {
 
 /** Uploaded files by key: put, get (null if absent), remove and keys. */
 export function createFiles(config) {
-  return config.s3 ? s3Files(config.s3) : diskFiles(path.join(config.dataDir, 'files'));
+  return config.s3 ? s3Files(config.s3, 'files/') : diskFiles(path.join(config.dataDir, 'files'));
 }

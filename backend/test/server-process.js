@@ -1,0 +1,102 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import net from 'node:net';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { fileURLToPath } from 'node:url';
+import { copyEmptyDatabase } from './empty-database.js';
+import { tempFolder } from './temp-folder.js';
+
+export const entryFile = (name) => fileURLToPath(new URL(`../${name}.js`, import.meta.url));
+
+export async function freePort() {
+  const server = net.createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address();
+  await once(server.close(), 'close');
+  return port;
+}
+
+/** Asks until `probe` gives something truthy, and returns that. */
+export async function eventually(probe, what, seconds = 90) {
+  const deadline = Date.now() + seconds * 1000;
+  for (;;) {
+    const found = await probe();
+    if (found) return found;
+    if (Date.now() > deadline) throw new Error(`Gave up waiting for ${what}`);
+    await sleep(25);
+  }
+}
+
+// The developer's own settings must not point a test at real data or a real mail server.
+const INHERITED =
+  /^(PATH|HOME|TMPDIR|TEMP|TMP|SystemRoot|TZ|LANG|npm_config_.*|.*_proxy|NODE_EXTRA_CA_CERTS)$/i;
+export const cleanEnv = () =>
+  Object.fromEntries(Object.entries(process.env).filter(([name]) => INHERITED.test(name)));
+
+/** The real server as a process of its own, on a free port and an empty data folder unless `env` names one. */
+export async function startServer({
+  env = {},
+  command = [process.execPath, entryFile('server')],
+  cwd,
+  startSeconds,
+} = {}) {
+  const settings = { PORT: await freePort(), TRUST_PROXY: '127.0.0.1', ...env };
+  if (!settings.DATA_DIR) {
+    settings.DATA_DIR = path.join(tempFolder(), 'data');
+    if (!settings.DATABASE_URL) await copyEmptyDatabase(path.join(settings.DATA_DIR, 'database'));
+  }
+  const url = `http://127.0.0.1:${settings.PORT}`;
+  const codes = new Map();
+  const output = [];
+  let child;
+  let closed;
+
+  function record(line) {
+    output.push(line);
+    const [, contact, code] = line.match(/^Sign-in code for (.+): (\d{6})$/) ?? [];
+    if (code) codes.set(contact, code);
+  }
+
+  const isRunning = () => child.exitCode === null && child.signalCode === null;
+
+  async function isReady() {
+    if (isRunning()) return (await fetch(`${url}/health`).catch(() => null))?.ok;
+    await closed;
+    throw new Error(`The server exited with ${child.exitCode}:\n${output.slice(-30).join('\n')}`);
+  }
+
+  async function start() {
+    child = spawn(command[0], command.slice(1), { cwd, env: { ...cleanEnv(), ...settings } });
+    closed = once(child, 'close');
+    for (const input of [child.stdout, child.stderr]) createInterface({ input }).on('line', record);
+    await eventually(isReady, 'the server to start', startSeconds).catch(async (error) => {
+      await stop('SIGKILL');
+      throw error;
+    });
+  }
+
+  /** Returns the exit code. */
+  async function stop(signal = 'SIGTERM') {
+    child.kill(signal);
+    return (await closed)[0];
+  }
+
+  await start();
+  return {
+    url,
+    settings,
+    output,
+    start,
+    stop,
+    pid: () => child.pid,
+    restart: (signal) => stop(signal).then(start),
+    /** The next unread sign-in code printed for a contact, written as the server stores it. */
+    async codeFor(contact) {
+      const code = await eventually(() => codes.get(contact), `a code for ${contact}`, 15);
+      codes.delete(contact);
+      return code;
+    },
+  };
+}
