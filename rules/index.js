@@ -11,7 +11,9 @@ export * from './schemas/account.js';
 export * from './schemas/profile.js';
 
 // Places
+export * from './india.js';
 export * from './place.js';
+export * from './schemas/geo.js';
 
 // Finding
 export * from './categories.js';

@@ -23,5 +23,3 @@ export function distanceKm(from, to) {
 
 /** The distance to show to someone's home or job: to its grid point, in steps of 10 m. */
 export const shownDistanceKm = (from, home) => Math.round(distanceKm(from, snap(home)) * 100) / 100;
-
-export const isInIndia = ({ lat, lng }) => lat >= 6.5 && lat <= 37.1 && lng >= 68.1 && lng <= 97.5;

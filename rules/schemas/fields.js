@@ -2,7 +2,7 @@
 import * as z from 'zod';
 import { CATEGORY_IDS, RATE_FIELDS } from '../categories.js';
 import { LIMITS } from '../limits.js';
-import { isInIndia } from '../place.js';
+import { isInIndia } from '../india.js';
 import { STEP_MINUTES } from '../schedule.js';
 import { asciiDigits, holdsPhone, readNumber, readPhone, textLength } from '../typed.js';
 
