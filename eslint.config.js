@@ -20,7 +20,10 @@ export default [
     files: ['{backend,bench,e2e,scripts}/**', '*.js', 'frontend/*.js'],
     languageOptions: { globals: globals.node },
   },
-  { files: ['frontend/**/*.test.js', 'frontend/test/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['frontend/**/*.test.js', 'frontend/test/**'],
+    languageOptions: { globals: { ...globals.jest, __dirname: 'readonly' } },
+  },
   {
     files: ['rules/**'],
     ignores: ['**/*.test.js'],

@@ -1,0 +1,7 @@
+export { ApiError, errorText } from './ApiError';
+export { api, authHeaders, mediaUrl } from './client';
+export { signOut, updateMe, useConfigQuery, useMe, useMeQuery } from './me';
+export { queryKey, useApiQuery, usePagedQuery } from './queries';
+export { queryClient, refreshAll } from './queryClient';
+export { endSession, getToken, startSession, useToken } from './session';
+export { useOnline } from './useOnline';

@@ -1,0 +1,54 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { t, useLanguage } from '../locales';
+import { Button } from './Button';
+import { Loading } from './Loading';
+import { hasData, QueryState } from './QueryState';
+
+const PADDING = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 16 };
+const NO_ITEMS = [];
+// New rows arrive at the top, and should be seen there.
+const FOLLOW_TOP = { disabled: true };
+
+const Gap = () => <View className="h-3" />;
+
+function NextPage({ query }) {
+  if (query.isFetchingNextPage) return <Loading compact />;
+  if (!query.isFetchNextPageError) return null;
+  return <Button variant="link" label={t('common.retry')} onPress={query.fetchNextPage} />;
+}
+
+/** The list of a `usePagedQuery`, with all its states. Put it in a Screen whose `scroll` is false. */
+export function PagedList({ query, renderItem, header, empty, ...listProps }) {
+  const language = useLanguage();
+  const [refreshing, setRefreshing] = useState(false);
+
+  async function refresh() {
+    if (query.isPaused) return;
+    setRefreshing(true);
+    await query.refetch();
+    setRefreshing(false);
+  }
+
+  return (
+    <FlashList
+      key={language}
+      data={hasData(query) ? query.data.items : NO_ITEMS}
+      keyExtractor={(item) => String(item.id)}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+      onEndReachedThreshold={1}
+      refreshing={refreshing && !query.isPaused}
+      onRefresh={refresh}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={FOLLOW_TOP}
+      contentContainerStyle={PADDING}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
+      ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
+      ListFooterComponent={<NextPage query={query} />}
+      {...listProps}
+    />
+  );
+}

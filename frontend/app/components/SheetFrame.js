@@ -1,0 +1,70 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetModalProvider,
+  BottomSheetScrollView,
+  BottomSheetTextInput,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState } from 'react';
+import { BackHandler, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../theme';
+import { TextInputKind } from './TextInputKind';
+
+/** Sheets are drawn here, so their content sees the app's providers but not those of its own screen. */
+export const SheetHost = BottomSheetModalProvider;
+
+const SHEET_INPUT = { TextInput: BottomSheetTextInput };
+
+function Backdrop(props) {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />;
+}
+
+export function SheetFrame({ onClose, header, footer, children }) {
+  const sheet = useRef(null);
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  useEffect(() => {
+    sheet.current.present();
+  }, []);
+
+  useEffect(() => {
+    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => backButton.remove();
+  }, [onClose]);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      // The sheet also reports the end of its closing animation after it has been unmounted.
+      onDismiss={() => sheet.current && onClose()}
+      accessible={false}
+      stackBehavior="push"
+      topInset={insets.top + 24}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundStyle={{ backgroundColor: colors.card, borderRadius: 20 }}
+      handleIndicatorStyle={{ backgroundColor: colors.outline }}
+    >
+      <TextInputKind value={SHEET_INPUT}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+          {header}
+          {children}
+          <View style={{ height: footerHeight }} />
+        </BottomSheetScrollView>
+        <View
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          className="absolute inset-x-0 bottom-0 bg-card"
+          style={{ paddingBottom: insets.bottom }}
+        >
+          {footer}
+        </View>
+      </TextInputKind>
+    </BottomSheetModal>
+  );
+}

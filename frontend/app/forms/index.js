@@ -1,0 +1,3 @@
+export { showFailure, useAction } from './useAction';
+export { useAppForm } from './useAppForm';
+export { useLeaveGuard } from './useLeaveGuard';

@@ -1,0 +1,1 @@
+// Stands in for the Tailwind stylesheet, which only Metro can compile.

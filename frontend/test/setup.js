@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager, timeoutManager } from '@tanstack/react-query';
+import { cleanup, configure } from '@testing-library/react-native';
+import { endSession } from '../app/api';
+import { useQuestion } from '../app/components/confirm';
+import { hideToast } from '../app/components/toast';
+import { usePreferences } from '../app/device/preferences';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// The cache's week-long timers must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout,
+  clearInterval,
+});
+
+afterEach(async () => {
+  cleanup();
+  hideToast();
+  useQuestion.setState({ question: null });
+  usePreferences.setState({ theme: 'system', language: 'en' });
+  onlineManager.setOnline(true);
+  await endSession();
+  await AsyncStorage.clear();
+});
