@@ -4,4 +4,5 @@ export { signOut, updateMe, useConfigQuery, useMe, useMeQuery } from './me';
 export { queryKey, useApiQuery, usePagedQuery } from './queries';
 export { queryClient, refreshAll } from './queryClient';
 export { endSession, getToken, startSession, useToken } from './session';
+export { uploadFile } from './uploads';
 export { useOnline } from './useOnline';

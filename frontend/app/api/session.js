@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'expo-image';
 import { create } from 'zustand';
+import { removeLocalCopies } from '../device/localFile';
 import { PREFERENCES_KEY } from '../device/preferences';
 import { readToken, removeToken, saveToken } from '../device/tokenStore';
 import { queryClient } from './queryClient';
@@ -23,6 +24,7 @@ function forgetUser() {
   return Promise.allSettled([
     removeToken(),
     clearStorage(),
+    removeLocalCopies(),
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
   ]);

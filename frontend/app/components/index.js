@@ -17,6 +17,7 @@ export { Loading } from './Loading';
 export { Notice } from './Notice';
 export { PagedList } from './PagedList';
 export { PickerField } from './PickerField';
+export { PicturePicker } from './PicturePicker';
 export { hasData, QueryState } from './QueryState';
 export { Row } from './Row';
 export { Screen } from './Screen';
