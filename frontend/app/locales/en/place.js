@@ -1,1 +1,20 @@
-export default {};
+export default {
+  title: 'Choose a location',
+  myTitle: 'Your location',
+  search: 'Area, city or PIN code',
+  useMine: 'Use my location',
+  confirm: 'Confirm location',
+  adjust: 'Tap the map to move the pin.',
+  privacy: 'People browsing see only the area, never the exact spot.',
+  credit: 'Place names from India Post and GeoNames',
+  field: { label: 'Location', placeholder: 'Choose a location' },
+  start: { title: 'Where is it?', message: 'Type an area or PIN code above, or use your location.' },
+  none: { title: 'No place by that name', message: 'Try the PIN code, or a larger area nearby.' },
+  problem: {
+    refused: 'Location is not allowed for this app. Type your area or PIN code instead.',
+    unavailable: 'Your location could not be found. Type your area or PIN code instead.',
+    slow: 'Finding you is taking a while. You can type your area or PIN code instead.',
+    outside: 'That is outside India. Type an area or PIN code in India.',
+  },
+  map: { name: 'Map', north: '↑ North', several: '%{number} here: %{names}' },
+};
