@@ -38,6 +38,7 @@ export default function StreetMap({ token, center, zoom, ringsKm, marks, onPress
 
   return (
     <MapView
+      testID="streets"
       style={{ flex: 1 }}
       styleJSON={JSON.stringify(streetStyle(theme))}
       rotateEnabled={false}
