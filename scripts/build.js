@@ -1,9 +1,8 @@
-import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
-import { announce, inRoot, ROOT, sourceFiles, tool } from './shell.js';
+import { announce, hashFiles, inRoot, sourceFiles, tool } from './shell.js';
 
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|wasm|ico)$/;
 const brotli = promisify(zlib.brotliCompress);
@@ -20,10 +19,7 @@ function bundledSettings() {
 
 export function expo(args, env = {}) {
   // Metro keeps its cache in the temporary folder, keyed by neither checkout nor settings.
-  const cache = inRoot(
-    '.cache',
-    `metro-${createHash('sha256').update(bundledSettings()).digest('hex').slice(0, 8)}`,
-  );
+  const cache = inRoot('.cache', `metro-${hashFiles([], bundledSettings()).slice(0, 8)}`);
   fs.mkdirSync(cache, { recursive: true });
   return tool('expo', args, {
     cwd: inRoot('frontend'),
@@ -35,16 +31,9 @@ const exportFor = (platform, folder, flags = []) =>
   expo(['export', '--platform', platform, '--output-dir', folder, ...flags], { NODE_ENV: 'production' });
 
 function sourceHash() {
-  const hash = createHash('sha256').update(bundledSettings());
-  const files = [
-    inRoot('package-lock.json'),
-    ...sourceFiles(inRoot('frontend')),
-    ...sourceFiles(inRoot('rules')),
-  ];
-  for (const file of files.filter((name) => !name.endsWith('.test.js'))) {
-    hash.update(path.relative(ROOT, file)).update(fs.readFileSync(file));
-  }
-  return hash.digest('hex');
+  const sources = ['frontend', 'rules'].flatMap((folder) => sourceFiles(inRoot(folder)));
+  const files = [inRoot('package-lock.json'), ...sources.filter((name) => !name.endsWith('.test.js'))];
+  return hashFiles(files, bundledSettings());
 }
 
 async function precompress(folder) {

@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
@@ -44,6 +45,12 @@ export function sourceFiles(folder) {
       return GENERATED.test(entry.name) ? [] : sourceFiles(file);
     })
     .sort();
+}
+
+export function hashFiles(files, extra = '') {
+  const hash = createHash('sha256').update(extra);
+  for (const file of files) hash.update(path.relative(ROOT, file)).update(fs.readFileSync(file));
+  return hash.digest('hex');
 }
 
 /** The first of the named programs found on PATH or in one of `otherFolders`. */

@@ -39,7 +39,8 @@ export function diskFiles(root) {
   };
 }
 
-export function s3Files({ url, region, accessKeyId, secretAccessKey }, prefix) {
+export function s3Files({ url, region, accessKeyId, secretAccessKey, prefix: base = '' }, folder) {
+  const prefix = base + folder;
   const client = new AwsClient({ accessKeyId, secretAccessKey, region, service: 's3', retries: 2 });
   const locate = (key) => `/${prefix}${checked(key)}`;
 
