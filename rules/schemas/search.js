@@ -12,7 +12,7 @@ import { LIMITS } from '../limits.js';
 import * as lists from '../lists.js';
 import { wantedWindows } from '../schedule.js';
 import * as field from './fields.js';
-import { proCard, proDetail } from './profile.js';
+import { proCard } from './profile.js';
 
 const ANY_EVENT = CATEGORY_IDS.find(isEvent);
 
@@ -96,9 +96,7 @@ const origin = { lat: field.optional(field.point.lat), lng: field.optional(field
 /** Distances are from this point, or else from the viewer's location. */
 export const originQuery = z.object(origin);
 
-export const compareQuery = z.object({ ...origin, ids: field.setOf(field.id, LIMITS.compare) });
-
-export const compared = field.pageOf(proDetail);
+export const prosQuery = z.object({ ...origin, ids: field.setOf(field.id, LIMITS.page) });
 
 export const ratesQuery = z.object({ ...field.point, category: field.category }).check(field.insideIndia);
 

@@ -1,0 +1,21 @@
+import { account, accountInput } from '@cook/rules';
+import { readAccount, updateAccount } from './account.js';
+
+export const routes = [
+  {
+    method: 'GET',
+    url: '/me',
+    summary: 'The signed-in user',
+    evenWhen: ['suspended', 'deleted'],
+    reply: account,
+    handler: (ctx) => readAccount(ctx, ctx.user.id),
+  },
+  {
+    method: 'PUT',
+    url: '/me',
+    summary: 'Set up or change the account',
+    body: accountInput,
+    reply: account,
+    handler: (ctx, { body }) => updateAccount(ctx, body),
+  },
+];

@@ -1,0 +1,76 @@
+import { notification } from '@cook/rules';
+import { sql } from 'kysely';
+import { countOf, newestFirst } from '../../database/paging.js';
+import { afterCommit } from '../../database/transaction.js';
+import { publish } from '../../services/realtime.js';
+import { personAt, presentPerson } from '../people/people.js';
+
+const selectNotifications = (ctx) =>
+  ctx.db
+    .selectFrom('notifications')
+    .selectAll()
+    .select([
+      personAt('notifications.actorId').as('actor'),
+      sql`(select title from jobs join users on users.id = hirer_id
+           where jobs.id = job_id and users.status <> 'deleted')`.as('jobTitle'),
+    ]);
+
+const present = (row) => ({
+  ...row,
+  actor: row.actorId || row.payload.by ? presentPerson(row.actor) : null,
+  payload: { ...row.payload, jobId: row.jobTitle && row.jobId },
+});
+
+async function announce(ctx, ids) {
+  const rows = await selectNotifications(ctx)
+    .where(sql`id = any(${ids})`)
+    .orderBy('seq')
+    .execute();
+  for (const row of rows)
+    await publish(ctx, row.userId, 'notification.new', notification.parse(present(row)));
+}
+
+/**
+ * Tells people of something, as `{ userId, type, actorId?, jobId?, ...payload }` each: a stored row now, and a
+ * socket event after the commit. The payload takes ids and codes only, never a name or anyone's words.
+ */
+export async function notify(ctx, ...notices) {
+  const rows = notices.flat().map(({ userId, type, actorId, jobId, ...payload }) => ({
+    user_id: userId,
+    type,
+    actor_id: actorId,
+    job_id: jobId,
+    // `by` outlives the actor's account, and then reads as "Former user".
+    payload: actorId ? { ...payload, by: 'person' } : payload,
+  }));
+  if (!rows.length) return;
+  const added = await sql`
+    insert into notifications (user_id, type, actor_id, job_id, payload, created_at)
+    select user_id, type, actor_id, job_id, payload, ${ctx.now()}
+    from jsonb_populate_recordset(null::notifications, ${JSON.stringify(rows)}) notice
+    where exists (select from users where id = notice.user_id and status <> 'deleted')
+    returning id`.execute(ctx.db);
+  afterCommit(ctx, (committed) =>
+    announce(
+      committed,
+      added.rows.map(({ id }) => id),
+    ),
+  );
+}
+
+export async function listNotifications(ctx, page) {
+  const mine = (query) => query.where('userId', '=', ctx.user.id);
+  return {
+    ...(await newestFirst(mine(selectNotifications(ctx)), 'seq', page, present)),
+    unread: await countOf(mine(ctx.db.selectFrom('notifications')).where('readAt', 'is', null)),
+  };
+}
+
+export const markRead = (ctx, ids) =>
+  ctx.db
+    .updateTable('notifications')
+    .set({ readAt: ctx.now() })
+    .where('userId', '=', ctx.user.id)
+    .where('readAt', 'is', null)
+    .$if(Boolean(ids), (query) => query.where(sql`id = any(${ids})`))
+    .execute();

@@ -1,0 +1,99 @@
+// A hire with no job starts as an offer. Otherwise anyone could unlock a phone number or leave a review.
+import { istDate, LIMITS, startDateProblem, unitOf } from '@cook/rules';
+import { sql } from 'kysely';
+import { countOf, newestFirst } from '../../database/paging.js';
+import { inTransaction } from '../../database/transaction.js';
+import { conflict, invalid, notFound, throttle } from '../../refusal.js';
+import { startHire } from '../hires/hires.js';
+import { readHire } from '../hires/views.js';
+import { requireFit } from '../jobs/invitations.js';
+import { requireOwnProfile } from '../jobs/views.js';
+import { lockDealing, nextStatus, ownSide } from '../moves.js';
+import { notify } from '../notifications/notifications.js';
+import { lockPair, personAt, presentPerson, reachableBy } from '../people/people.js';
+import { requireVisiblePro } from '../profiles/pros.js';
+
+const OFFERING = { max: 100, seconds: 86_400 };
+
+const selectOwnOffers = (ctx) =>
+  ctx.db
+    .selectFrom('offers')
+    .selectAll()
+    .select([personAt('offers.hirerId').as('hirer'), personAt('offers.proId').as('pro')])
+    .where(ownSide(ctx), '=', ctx.user.id)
+    .where(reachableBy(ctx.user.id, ctx.user.role === 'hirer' ? 'offers.proId' : 'offers.hirerId'));
+
+const present = (offer) => ({ ...offer, hirer: presentPerson(offer.hirer), pro: presentPerson(offer.pro) });
+
+const readOffer = async (ctx, id) =>
+  present(await selectOwnOffers(ctx).where('id', '=', id).executeTakeFirstOrThrow(notFound));
+
+export const listOffers = (ctx, { status, cursor }) =>
+  newestFirst(
+    selectOwnOffers(ctx).$if(Boolean(status), (query) => query.where('status', '=', status)),
+    'seq',
+    { cursor },
+    present,
+  );
+
+const tell = (ctx, offers, by, extra) =>
+  notify(
+    ctx,
+    offers.map(({ id, hirerId, proId, status }) => ({
+      userId: by === 'hirer' ? proId : hirerId,
+      actorId: by === 'hirer' ? hirerId : proId,
+      type: status === 'open' ? 'offer.new' : `offer.${status}`,
+      offerId: id,
+      ...extra,
+    })),
+  );
+
+export async function makeOffer(ctx, input) {
+  const problem = startDateProblem(input.startDate, ctx.now());
+  if (problem) throw invalid({ startDate: problem });
+  await lockPair(ctx, input.proId);
+  requireFit(await requireVisiblePro(ctx, input.proId), input);
+  const waiting = ctx.db.selectFrom('offers').where('hirerId', '=', ctx.user.id).where('status', '=', 'open');
+  if (await countOf(waiting.where('proId', '=', input.proId))) throw conflict('offer_waiting');
+  if ((await countOf(waiting)) >= LIMITS.openOffers)
+    throw conflict('too_many_offers', { max: LIMITS.openOffers });
+  await throttle(ctx, 'offering', ctx.user.id, OFFERING);
+
+  const rateUnit = unitOf(input.category, input.rate, input.rateUnit);
+  const offer = await ctx.db
+    .insertInto('offers')
+    .values({ ...input, rateUnit, hirerId: ctx.user.id, createdAt: ctx.now() })
+    .returningAll()
+    .executeTakeFirst();
+  await tell(ctx, [offer], 'hirer');
+  return readOffer(ctx, offer.id);
+}
+
+/** Gives the open offers that match `which` a final status on behalf of `by` (a role), and tells the other side. */
+export async function endOffers(ctx, which, { status, by, hireId }) {
+  const ended = await ctx.db
+    .updateTable('offers')
+    .set({ status })
+    .where('status', '=', 'open')
+    .where(which)
+    .returningAll()
+    .execute();
+  await tell(ctx, ended, by, { hireId });
+}
+
+/** Gives the offer, or for `accept`, the hire. */
+export async function moveOffer(ctx, id, move) {
+  const query = ctx.db.selectFrom('offers').selectAll().where('id', '=', id);
+  const offer = await lockDealing(ctx, query, { reachable: true });
+  const status = nextStatus(ctx, 'offer', move, offer);
+  if (move === 'accept') requireFit(await requireOwnProfile(ctx), offer);
+  const hireId = move === 'accept' ? await startHire(ctx, offer) : undefined;
+  await endOffers(ctx, sql`id = ${id}`, { status, by: ctx.user.role, hireId });
+  return hireId ? readHire(ctx, hireId) : readOffer(ctx, id);
+}
+
+/** An offer still unanswered after its start date counts as declined. */
+export const expireOffers = (ctx) =>
+  inTransaction(ctx, (tx) =>
+    endOffers(tx, sql`start_date < ${istDate(tx.now())}`, { status: 'declined', by: 'pro' }),
+  );

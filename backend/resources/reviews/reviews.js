@@ -1,0 +1,80 @@
+import { canEditReview, REVIEW_EDIT_DAYS } from '@cook/rules';
+import { sql } from 'kysely';
+import { newestFirst } from '../../database/paging.js';
+import { conflict, notFound } from '../../refusal.js';
+import { lockHire } from '../hires/hires.js';
+import { notify } from '../notifications/notifications.js';
+import { personAt, presentPerson } from '../people/people.js';
+import { requireVisiblePro } from '../profiles/pros.js';
+import { refreshListings } from '../search/listings.js';
+
+const selectReviews = (ctx) =>
+  ctx.db.selectFrom('reviews').selectAll().select(personAt('reviews.hirerId').as('author'));
+
+function present(review) {
+  const { name, businessName, former } = presentPerson(review.author);
+  return { ...review, authorName: businessName ?? name, former };
+}
+
+const reviewOfHire = (ctx, hireId) =>
+  selectReviews(ctx).where('hireId', '=', hireId).executeTakeFirstOrThrow(notFound);
+
+export async function listReviews(ctx, proId, page) {
+  await requireVisiblePro(ctx, proId);
+  return newestFirst(selectReviews(ctx).where('proId', '=', proId), 'seq', page, present);
+}
+
+/** Recounts the ratings of these professionals, who must be locked, from their reviews. */
+export async function recountRatings(ctx, proIds) {
+  await sql`
+    update profiles set (rating_stars, rating_count) =
+      (select coalesce(sum(stars), 0), count(*) from reviews where pro_id = profiles.user_id)
+    where user_id = any(${proIds})`.execute(ctx.db);
+  await refreshListings(ctx, proIds);
+}
+
+/** A block or a suspension does not shield a professional from a review; only their deletion does. */
+async function lockReviewable(ctx, hireId) {
+  const hire = await lockHire(ctx, hireId);
+  const pro = await ctx.db
+    .selectFrom('users')
+    .select('status')
+    .where('id', '=', hire.proId)
+    .executeTakeFirst();
+  if (!pro || pro.status === 'deleted') throw notFound();
+  return hire;
+}
+
+export async function writeReview(ctx, hireId, input) {
+  const { status, reviewed, hirerId, proId } = await lockReviewable(ctx, hireId);
+  if (status !== 'completed') throw conflict('review_too_early');
+  if (reviewed) throw conflict('already_reviewed');
+  await ctx.db.updateTable('hires').set({ reviewed: true }).where('id', '=', hireId).execute();
+  await ctx.db
+    .insertInto('reviews')
+    .values({ ...input, hireId, hirerId, proId, createdAt: ctx.now() })
+    .execute();
+  await recountRatings(ctx, [proId]);
+  await notify(ctx, { userId: proId, type: 'review.new', actorId: hirerId, hireId });
+  return present(await reviewOfHire(ctx, hireId));
+}
+
+export async function editReview(ctx, hireId, input) {
+  const { proId } = await lockReviewable(ctx, hireId);
+  const review = await reviewOfHire(ctx, hireId);
+  if (!canEditReview(review, ctx.now())) throw conflict('review_locked', { days: REVIEW_EDIT_DAYS });
+  await ctx.db.updateTable('reviews').set(input).where('id', '=', review.id).execute();
+  await recountRatings(ctx, [proId]);
+  return present({ ...review, ...input });
+}
+
+/** Removes a review whose professional is locked. */
+export async function removeReview(ctx, { id, proId }) {
+  await ctx.db.deleteFrom('reviews').where('id', '=', id).execute();
+  await recountRatings(ctx, [proId]);
+}
+
+export async function deleteOwnReview(ctx, hireId) {
+  await lockHire(ctx, hireId);
+  await removeReview(ctx, await reviewOfHire(ctx, hireId));
+}

@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
+import path from 'node:path';
+import { after } from 'node:test';
+import { DAY_MS } from '@cook/rules';
+import pg from 'pg';
+import { buildApp } from '../app.js';
+import { readConfig } from '../config.js';
+import { openContext } from '../context.js';
+import { tasks } from '../resources/index.js';
+import { createLog } from '../services/log.js';
+import { copyEmptyDatabase } from './empty-database.js';
+import { apiClient, MODERATORS, peopleOn } from './remote-people.js';
+import { tempFolder } from './temp-folder.js';
+
+/** A new database on the server that TEST_DATABASE_URL names. */
+async function newDatabaseUrl(serverUrl) {
+  const name = `test_${randomBytes(6).toString('hex')}`;
+  const client = new pg.Client(serverUrl);
+  await client.connect();
+  await client.query(`create database ${name}`);
+  await client.end();
+  return new URL(`/${name}`, serverUrl).href;
+}
+
+async function storageSettings() {
+  const DATA_DIR = path.join(tempFolder(), 'data');
+  const serverUrl = process.env.TEST_DATABASE_URL;
+  if (serverUrl) return { DATA_DIR, DATABASE_URL: await newDatabaseUrl(serverUrl) };
+  await copyEmptyDatabase(path.join(DATA_DIR, 'database'));
+  return { DATA_DIR };
+}
+
+/**
+ * The real app and database in this process, on a loopback port, with a clock that tests can move.
+ * Call it once at the top of a test file; it closes after the file's tests.
+ */
+export async function startWorld(settings = {}) {
+  const config = readConfig({
+    MODERATORS: MODERATORS.join(),
+    TRUST_PROXY: '127.0.0.1',
+    ...(await storageSettings()),
+    ...settings,
+  });
+  const sent = new Map();
+  const logged = [];
+  let aheadMs = 0;
+  const ctx = await openContext(config, {
+    now: () => new Date(Date.now() + aheadMs),
+    log: createLog(config, { write: (line) => logged.push(line) }),
+    codes: {
+      channels: ['phone', 'email'],
+      send: async ({ phone, email }, code) => sent.set(phone ?? email, code),
+    },
+  });
+  const app = await buildApp(ctx);
+  const url = await app.listen({ port: 0, host: '127.0.0.1' });
+  after(async () => {
+    await app.close();
+    await ctx.close();
+  });
+  // A 500 tells the client nothing, so show the cause beside the failing test.
+  process.on('exit', (code) => code && console.error(logged.join('')));
+
+  let patches = 0;
+  const world = {
+    ctx,
+    app,
+    url,
+    logged,
+    stranger: apiClient(url),
+    codeFor: (contact) => sent.get(contact),
+    /** Makes people and jobs in a patch of India that no other caller's searches reach. */
+    patch: () => peopleOn(world, { lat: 18 + Math.floor(patches / 8), lng: 75 + (patches++ % 8) }),
+    advance({ days = 0, minutes = 0, seconds = 0 }) {
+      aheadMs += days * DAY_MS + (minutes * 60 + seconds) * 1000;
+    },
+    resetClock: () => (aheadMs = 0),
+    runTask: (name) => tasks.find((task) => task.name === name).run(ctx),
+    /** Waits for what carries on after a reply: events, announcements and file removal. */
+    settled: () => ctx.background.settled(),
+  };
+  return world;
+}
+
+/** Asserts that a call is refused with `status` (and `code`), and gives the reply's `error`. */
+export async function refused(call, status, code) {
+  const outcome = await call.then(
+    (reply) => assert.fail(`Expected ${status}, but it gave ${JSON.stringify(reply)}`),
+    (error) => error,
+  );
+  assert.equal(outcome.status, status, outcome.message);
+  if (code) assert.equal(outcome.body.error.code, code);
+  return outcome.body.error;
+}
