@@ -11,14 +11,28 @@ import { addRoutes } from './http/routes.js';
 import { CONTENT_POLICY, serveWebApp } from './http/web-app.js';
 import { plugins, routes } from './resources/index.js';
 
+/** Fastify's own request log would hold addresses and coordinates, so only the route's pattern is logged. */
+function logRequests(app, log) {
+  app.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) => {
+    log.debug(
+      { method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) },
+      'Answered',
+    );
+  });
+}
+
 export async function buildApp(ctx) {
-  // Fastify's own request log would hold addresses and coordinates; errors are logged in http/errors.js.
   const app = Fastify({
     bodyLimit: LIMITS.jsonBytes,
+    // Long enough for an ID on a slow connection; a client that stalls is then dropped.
+    requestTimeout: 180_000,
+    // Requests that arrive on an open connection during a clean stop are still answered.
+    return503OnClosing: false,
     trustProxy: ctx.config.trustProxy,
     frameworkErrors: answerError(ctx),
   });
   answerErrors(app, ctx);
+  if (ctx.log.isLevelEnabled('debug')) logRequests(app, ctx.log);
   readJsonBodies(app);
   await app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },

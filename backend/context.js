@@ -3,6 +3,7 @@ import { migrate } from './database/migrate.js';
 import { createBackground } from './services/background.js';
 import { createBus } from './services/bus.js';
 import { createCodeSender } from './services/codes/index.js';
+import { createDeletionLog } from './services/deletion-log.js';
 import { createFiles } from './services/files.js';
 import { createLimits } from './services/limits.js';
 import { createLog } from './services/log.js';
@@ -26,6 +27,7 @@ export async function openContext(
     database,
     db: database.db,
     files: createFiles(config),
+    deletionLog: createDeletionLog(config),
     bus,
     limits,
     background,

@@ -11,7 +11,7 @@ setTypeParser(builtins.DATE, String);
 setTypeParser(builtins.INT8, Number);
 
 function openServer(databaseUrl, log) {
-  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 5000 });
+  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 5000, keepAlive: true });
   // A connection that breaks is dropped from the pool, and the query that was using it fails by itself.
   pool.on('error', (err) => log.warn({ err }, 'A database connection broke'));
   pool.on('connect', (client) => client.on('error', () => {}));

@@ -10,10 +10,8 @@ async function getMigrations() {
 }
 
 /** Kysely holds a lock while it migrates, so servers may start together. */
-export async function migrate(db) {
-  const { error } = await new Migrator({
-    db: db.withoutPlugins(),
-    provider: { getMigrations },
-  }).migrateToLatest();
+export async function migrate(db, upTo) {
+  const migrator = new Migrator({ db: db.withoutPlugins(), provider: { getMigrations } });
+  const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
   if (error) throw error;
 }

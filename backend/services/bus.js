@@ -9,7 +9,7 @@ function localTransport(deliver) {
   };
 }
 
-function redisTransport({ redisUrl, redisPrefix = '' }, deliver) {
+function redisTransport({ redisUrl, redisPrefix }, deliver) {
   const publisher = connectRedis(redisUrl);
   const subscriber = connectRedis(redisUrl);
   const listen = (channel) => subscriber.subscribe(redisPrefix + channel);

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { AwsClient } from 'aws4fetch';
@@ -6,6 +5,7 @@ import { flush } from './flush.js';
 import { unavailable } from './unavailable.js';
 
 const KEY = /^[\w-][\w.-]*(\/[\w-][\w.-]*)*$/;
+const DRAFT = '.part';
 const S3_TIMEOUT_MS = 15_000;
 
 function checked(key) {
@@ -20,26 +20,28 @@ export function diskFiles(root) {
   return {
     async put(key, buffer) {
       const file = locate(key);
-      const draft = `${file}.${randomUUID()}.part`;
+      const draft = file + DRAFT;
       await fs.mkdir(path.dirname(file), { recursive: true, mode: 0o700 });
       await fs.writeFile(draft, buffer, { flush: true, mode: 0o600 });
       await fs.rename(draft, file);
       await flush(path.dirname(file));
     },
     get: async (key) => fs.readFile(locate(key)).catch(nullIfMissing),
-    remove: async (key) => fs.rm(locate(key), { force: true }),
-    // Drafts left by a crash are listed too, so that whatever sweeps unowned files finds them.
+    async remove(key) {
+      // A crash may have left a draft, which must not outlive its owner either.
+      for (const file of [locate(key), locate(key) + DRAFT]) await fs.rm(file, { force: true });
+    },
     async *keys() {
       const entries = await fs.readdir(root, { recursive: true, withFileTypes: true }).catch(nullIfMissing);
       for (const entry of entries ?? []) {
-        if (!entry.isFile()) continue;
+        if (!entry.isFile() || entry.name.endsWith(DRAFT)) continue;
         yield path.relative(root, path.join(entry.parentPath, entry.name)).replaceAll(path.sep, '/');
       }
     },
   };
 }
 
-export function s3Files({ url, region, accessKeyId, secretAccessKey, prefix: base = '' }, folder) {
+export function s3Files({ url, region, accessKeyId, secretAccessKey, prefix: base }, folder) {
   const prefix = base + folder;
   const client = new AwsClient({ accessKeyId, secretAccessKey, region, service: 's3', retries: 2 });
   const locate = (key) => `/${prefix}${checked(key)}`;

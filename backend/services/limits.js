@@ -3,7 +3,7 @@ import { RateLimiterMemory, RateLimiterRedis } from 'rate-limiter-flexible';
 import { connectRedis, redisFailed } from './redis.js';
 
 /** Counts how often something is done. Keys are contacts and addresses, so only a keyed hash is kept. */
-export function createLimits({ redisUrl, redisPrefix = '', secret }) {
+export function createLimits({ redisUrl, redisPrefix, secret }) {
   const redis = redisUrl ? connectRedis(redisUrl) : null;
   const limiters = new Map();
 

@@ -1,13 +1,12 @@
 import { execFileSync, spawn } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
 import { AwsClient } from 'aws4fetch';
-import pg from 'pg';
 import { findProgram, inRoot } from '../../scripts/shell.js';
 import { connectRedis } from '../services/redis.js';
 import { eventually, freePort } from './server-process.js';
+import { queryOnce } from './storage.js';
 import { tempFolder } from './temp-folder.js';
 
 const DEBIAN_POSTGRES = '/usr/lib/postgresql';
@@ -48,12 +47,6 @@ async function engine({ command, args, options, isReady, stopSignal, settings })
 
   await start();
   return { settings, start, stop };
-}
-
-export async function queryOnce(connectionString, text, values) {
-  const client = new pg.Client({ connectionString });
-  await client.connect();
-  return client.query(text, values).finally(() => client.end());
 }
 
 /** PostgreSQL refuses to run as root. */
@@ -141,20 +134,4 @@ export async function startObjectStore() {
       S3_SECRET_ACCESS_KEY: S3_KEYS.secretAccessKey,
     },
   });
-}
-
-/** The engines that `npm run test:cluster` started for this run, or null under `npm test`. */
-export const SHARED_ENGINES = JSON.parse(process.env.TEST_CLUSTER ?? 'null');
-
-/** Settings for an empty installation on running engines: a database, a Redis prefix and a folder of its own. */
-export async function clusterSettings(engines = SHARED_ENGINES) {
-  const name = `test_${randomBytes(6).toString('hex')}`;
-  await queryOnce(engines.DATABASE_URL, `CREATE DATABASE ${name}`);
-  return {
-    ...engines,
-    DATABASE_URL: new URL(`/${name}`, engines.DATABASE_URL).href,
-    REDIS_PREFIX: `${name}:`,
-    S3_PREFIX: `${name}/`,
-    SECRET: randomBytes(32).toString('hex'),
-  };
 }

@@ -1,12 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import net from 'node:net';
-import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
-import { copyEmptyDatabase } from './empty-database.js';
-import { tempFolder } from './temp-folder.js';
+import { emptyStorage } from './storage.js';
 
 export const entryFile = (name) => fileURLToPath(new URL(`../${name}.js`, import.meta.url));
 
@@ -35,18 +33,15 @@ const INHERITED =
 export const cleanEnv = () =>
   Object.fromEntries(Object.entries(process.env).filter(([name]) => INHERITED.test(name)));
 
-/** The real server as a process of its own, on a free port and an empty data folder unless `env` names one. */
+/** The real server as a process of its own, on a free port and empty storage unless `env` names a DATA_DIR. */
 export async function startServer({
   env = {},
   command = [process.execPath, entryFile('server')],
   cwd,
   startSeconds,
 } = {}) {
-  const settings = { PORT: await freePort(), TRUST_PROXY: '127.0.0.1', ...env };
-  if (!settings.DATA_DIR) {
-    settings.DATA_DIR = path.join(tempFolder(), 'data');
-    if (!settings.DATABASE_URL) await copyEmptyDatabase(path.join(settings.DATA_DIR, 'database'));
-  }
+  const storage = env.DATA_DIR ? {} : await emptyStorage();
+  const settings = { PORT: await freePort(), TRUST_PROXY: '127.0.0.1', ...storage, ...env };
   const url = `http://127.0.0.1:${settings.PORT}`;
   const codes = new Map();
   const output = [];

@@ -1,35 +1,13 @@
 import assert from 'node:assert/strict';
-import { randomBytes } from 'node:crypto';
-import path from 'node:path';
 import { after } from 'node:test';
 import { DAY_MS } from '@cook/rules';
-import pg from 'pg';
 import { buildApp } from '../app.js';
 import { readConfig } from '../config.js';
 import { openContext } from '../context.js';
 import { tasks } from '../resources/index.js';
 import { createLog } from '../services/log.js';
-import { copyEmptyDatabase } from './empty-database.js';
 import { apiClient, MODERATORS, peopleOn } from './remote-people.js';
-import { tempFolder } from './temp-folder.js';
-
-/** A new database on the server that TEST_DATABASE_URL names. */
-async function newDatabaseUrl(serverUrl) {
-  const name = `test_${randomBytes(6).toString('hex')}`;
-  const client = new pg.Client(serverUrl);
-  await client.connect();
-  await client.query(`create database ${name}`);
-  await client.end();
-  return new URL(`/${name}`, serverUrl).href;
-}
-
-async function storageSettings() {
-  const DATA_DIR = path.join(tempFolder(), 'data');
-  const serverUrl = process.env.TEST_DATABASE_URL;
-  if (serverUrl) return { DATA_DIR, DATABASE_URL: await newDatabaseUrl(serverUrl) };
-  await copyEmptyDatabase(path.join(DATA_DIR, 'database'));
-  return { DATA_DIR };
-}
+import { emptyStorage } from './storage.js';
 
 /**
  * The real app and database in this process, on a loopback port, with a clock that tests can move.
@@ -39,7 +17,7 @@ export async function startWorld(settings = {}) {
   const config = readConfig({
     MODERATORS: MODERATORS.join(),
     TRUST_PROXY: '127.0.0.1',
-    ...(await storageSettings()),
+    ...(await emptyStorage()),
     ...settings,
   });
   const sent = new Map();
