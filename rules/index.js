@@ -7,6 +7,7 @@ export * from './validate.js';
 export * as field from './schemas/fields.js';
 
 // Accounts and profiles
+export * from './gaps.js';
 export * from './schemas/account.js';
 export * from './schemas/profile.js';
 

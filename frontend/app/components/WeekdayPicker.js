@@ -1,8 +1,61 @@
+import { Pressable, View } from 'react-native';
 import { formatWeekday, WEEK_FROM_MONDAY } from '../locales/format';
-import { ChipGroup } from './ChipGroup';
+import { Field } from './Field';
+import { Text } from './Text';
 
-/** Weekdays as chips, Monday first. The value is an array in which 0 is Sunday, or one day if `multiple` is false. */
-export function WeekdayPicker({ multiple = true, ...props }) {
-  const options = WEEK_FROM_MONDAY.map((weekday) => ({ value: weekday, label: formatWeekday(weekday) }));
-  return <ChipGroup options={options} multiple={multiple} {...props} />;
+/**
+ * The week in one row, Monday first. The value is an array in which 0 is Sunday. If `multiple` is false
+ * it is one day, which a second tap clears when `optional`.
+ */
+export function WeekdayPicker({
+  label,
+  name = label,
+  hint,
+  error,
+  value,
+  onChange,
+  multiple = true,
+  optional,
+}) {
+  const chosen = multiple ? (value ?? []) : [value];
+
+  function toggle(day) {
+    const isChosen = chosen.includes(day);
+    if (multiple) onChange(isChosen ? chosen.filter((other) => other !== day) : [...chosen, day]);
+    else onChange(isChosen && optional ? null : day);
+  }
+
+  return (
+    <Field label={label} hint={hint} error={error}>
+      {/* The wider row gives each day 44 points inside a card on a 360-point phone. */}
+      <View role={multiple ? 'group' : 'radiogroup'} aria-label={name} className="-mx-1 flex-row">
+        {WEEK_FROM_MONDAY.map((day) => {
+          const selected = chosen.includes(day);
+          return (
+            <Pressable
+              key={day}
+              role={multiple ? 'checkbox' : 'radio'}
+              aria-label={formatWeekday(day)}
+              aria-checked={selected}
+              onPress={() => toggle(day)}
+              className="h-11 flex-1 p-0.5 active:opacity-70"
+            >
+              <View
+                className={`flex-1 items-center justify-center rounded-full border ${selected ? 'border-fill bg-fill' : 'border-outline bg-card'}`}
+              >
+                <Text
+                  variant="small"
+                  tone={selected ? 'on-fill' : 'text'}
+                  bold={selected}
+                  maxFontSizeMultiplier={1.15}
+                >
+                  {formatWeekday(day)}
+                </Text>
+              </View>
+            </Pressable>
+          );
+        })}
+      </View>
+    </Field>
+  );
 }

@@ -6,6 +6,7 @@ export { CategoryPicture } from './CategoryPicture';
 export { Checkbox } from './Checkbox';
 export { Chip } from './Chip';
 export { ChipGroup } from './ChipGroup';
+export { ChoiceTiles } from './ChoiceTiles';
 export { confirm } from './confirm';
 export { DateField, TimeField } from './DateTimeFields';
 export { DetailField, detailText } from './DetailField';

@@ -1,4 +1,5 @@
 import { CodeScreen } from './CodeScreen';
+import { RoleScreen } from './RoleScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 
 export default [
@@ -10,4 +11,11 @@ export default [
     homeFor: ['signedOut'],
   },
   { name: 'Code', component: CodeScreen, path: 'code', audience: ['signedOut'] },
+  {
+    name: 'RoleSelect',
+    component: RoleScreen,
+    path: 'role',
+    audience: ['choosingRole'],
+    homeFor: ['choosingRole'],
+  },
 ];
