@@ -118,6 +118,10 @@ export function rateFor(pro, category) {
   return unit ? { amount: pro[RATE_FIELDS[unit]], unit } : null;
 }
 
+/** Orders rates cheapest first. Different units cannot be compared, so each keeps together; no rate comes last. */
+export const rateRank = (rate) =>
+  rate ? Object.keys(RATE_FIELDS).indexOf(rate.unit) * 1e8 + rate.amount : 1e9;
+
 /** About what a plate rate comes to for the whole event, or null. */
 export const eventEstimate = (rate, guests) =>
   rate?.unit === 'plate' && guests ? rate.amount * guests : null;

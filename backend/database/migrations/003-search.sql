@@ -13,12 +13,12 @@ create table listing_points (
   x float8 not null,
   y float8 not null,
   z float8 not null,
+  reach_mm float8 not null,
   -- Bit masks: see resources/search/columns.js.
   cuisines int8 not null,
   traits int8 not null,
   pro_id uuid not null references listings on delete cascade,
-  reach_mm int4 not null,
-  rate int4,
+  rate int4 not null,
   category int2 not null,
   band int2 not null,
   rating int2 not null,
@@ -29,7 +29,7 @@ create table listing_points (
   primary key (pro_id, category)
 );
 create index listing_points_near on listing_points (category, band, lng)
-  include (x, y, z, cuisines, traits, pro_id, reach_mm, rating, experience, max_guests, rate, week, words);
+  include (x, y, z, reach_mm, cuisines, traits, pro_id, rate, rating, experience, max_guests, week, words);
 
 -- One row for each open job of an active hirer.
 create table job_points (
@@ -53,8 +53,8 @@ create index job_points_near on job_points (category, band, lng)
 
 -- Each search below reads a box round its point, and widens the box until it holds enough. A box is
 -- a run of latitude bands and a span of longitude, which one btree serves without touching the table.
--- Distances are straight lines in whole millimetres, so that equal distances tie exactly. The boxes
--- are drawn a little large; the distance decides.
+-- The boxes are drawn a little large, and the distance decides. Distances are straight lines, ordered
+-- in whole millimetres so that equal ones tie exactly.
 
 create function box_bands(lat float8, mm float8) returns int2[] language plpgsql immutable as $$
 declare bands int2[];
@@ -103,11 +103,11 @@ begin
     bands := box_bands(at_lat, box);
     span := box_span(at_lat, box);
     hits := array(
-      select (pro_id, rank, mm)::hit from (
+      select (pro_id, rank, round(mm))::hit from (
         select pro_id, reach_mm, week,
           case sort when 'distance' then 0 when 'rating' then -rating when 'experience' then -experience
-                    else coalesce(rate, 2147483647) end::float8 as rank,
-          round(sqrt((x - at_x) * (x - at_x) + (y - at_y) * (y - at_y) + (z - at_z) * (z - at_z))) as mm
+                    else rate end::float8 as rank,
+          sqrt((x - at_x) * (x - at_x) + (y - at_y) * (y - at_y) + (z - at_z) * (z - at_z)) as mm
         from listing_points
         where category = in_category and band = any (bands) and lng between at_lng - span and at_lng + span
           and cuisines & all_cuisines = all_cuisines and traits & all_traits = all_traits
@@ -115,11 +115,11 @@ begin
           and (name_patterns is null or cuisines & named_cuisines <> 0 or words like all (name_patterns))
         offset 0
       ) near
-      where mm <= reach_mm and mm <= box and (rank, mm, pro_id) > (after_rank, after_mm, after_id)
+      where mm <= reach_mm and mm <= box and (rank, round(mm), pro_id) > (after_rank, after_mm, after_id)
         and pro_id <> all (hidden)
         and (any_window is null or bit_count(week & any_window) > 0)
         and (every_window is null or not exists (select from unnest(every_window) one where bit_count(week & one) = 0))
-      order by rank, mm, pro_id limit wanted);
+      order by rank, round(mm), pro_id limit wanted);
     exit when cardinality(hits) = wanted or box = max_mm;
     box := wider(box, start, cardinality(hits), wanted);
   end loop;
@@ -155,10 +155,10 @@ begin
     hits := array(
       select (pro_id, score, mm)::hit from (
         select pro_id, mm,
-          w_near * (1 - asin(mm / diameter) / max_arc) + merit + w_free * bit_count(week & wanted_week) / steps as score
+          w_near * (1 - asin(round(mm) / diameter) / max_arc) + merit + w_free * bit_count(week & wanted_week) / steps as score
         from (
           select pro_id, reach_mm, week, w_rated * rating / 50 + w_verified * (traits & 1) as merit,
-            round(sqrt((x - at_x) * (x - at_x) + (y - at_y) * (y - at_y) + (z - at_z) * (z - at_z))) as mm
+            sqrt((x - at_x) * (x - at_x) + (y - at_y) * (y - at_y) + (z - at_z) * (z - at_z)) as mm
           from listing_points
           where category = in_category and band = any (bands) and lng between at_lng - span and at_lng + span
             and w_rated * rating / 50 + w_verified * (traits & 1) >= to_beat - w_near - best_free
@@ -168,7 +168,7 @@ begin
         where mm <= reach_mm and mm <= box and pro_id <> all (hidden)
           and w_near * (1 - mm / max_mm) + merit + best_free >= to_beat
       ) scored
-      order by round(score * 1e12) desc, mm, pro_id limit wanted);
+      order by round(score * 1e12) desc, round(mm), pro_id limit wanted);
     exit when box = max_mm;
     if cardinality(hits) < wanted then
       box := box * 4;
@@ -208,17 +208,17 @@ begin
     bands := box_bands(at_lat, box);
     span := box_span(at_lat, box);
     hits := array(
-      select (job_id, 0, mm)::hit from (
+      select (job_id, 0, round(mm))::hit from (
         select job_id, hirer_id,
-          round(sqrt((x - at_x) * (x - at_x) + (y - at_y) * (y - at_y) + (z - at_z) * (z - at_z))) as mm
+          sqrt((x - at_x) * (x - at_x) + (y - at_y) * (y - at_y) + (z - at_z) * (z - at_z)) as mm
         from job_points
         where category = any (in_categories) and band = any (bands) and lng between at_lng - span and at_lng + span
           and guests <= max_guests and menus & cooked_menus = menus and last_day >= today
           and (on_day is null or (on_day between first_day and last_day and weekdays & on_weekday <> 0))
         offset 0
       ) near
-      where mm <= box and (mm, job_id) > (after_mm, after_id) and hirer_id <> all (hidden)
-      order by mm, job_id limit wanted);
+      where mm <= box and (round(mm), job_id) > (after_mm, after_id) and hirer_id <> all (hidden)
+      order by round(mm), job_id limit wanted);
     exit when cardinality(hits) = wanted or box = max_mm;
     box := wider(box, start, cardinality(hits), wanted);
   end loop;

@@ -35,7 +35,7 @@ export const pointColumns = (point) => ({
 });
 
 /** The straight line, in millimetres, under `km` of ground. */
-export const chordMm = (km) => Math.round(2 * RADIUS_MM * Math.sin(km / EARTH_RADIUS_KM / 2));
+export const chordMm = (km) => 2 * RADIUS_MM * Math.sin(km / EARTH_RADIUS_KM / 2);
 
 /** 0 stands for "any category". */
 export const categoryNumber = (category) => CATEGORY_IDS.indexOf(category) + 1;

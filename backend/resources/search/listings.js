@@ -1,8 +1,9 @@
 import {
+  defaultUnit,
+  RATE_FIELDS,
+  rateRank,
   LEVELS,
   proCard,
-  RATE_FIELDS,
-  defaultUnit,
   rateFor,
   SERVICE_STYLES,
   VENUE_TYPES,
@@ -50,15 +51,15 @@ export function listingRows(pro) {
     week: weekBits(weekOf(pro.availability)),
     words: [...searchWords(pro.name).join('')].slice(0, WORDS_LENGTH).join(''),
   };
-  const rateIn = (category) =>
-    (category ? pro[RATE_FIELDS[defaultUnit(category)]] : rateFor(pro)?.amount) ?? null;
   return {
-    listing: { proId: card.id, card: JSON.stringify(card) },
+    listing: { proId: card.id, card },
     points: [null, ...pro.categories].map((category) => ({
       ...common,
       category: categoryNumber(category),
-      rate: rateIn(category),
-      traits: common.traits | traitMask({ hasRate: [rateIn(category) !== null] }),
+      rate: rateRank(rateFor(pro, category)),
+      traits:
+        common.traits |
+        traitMask({ hasRate: [category && Boolean(pro[RATE_FIELDS[defaultUnit(category)]])] }),
     })),
   };
 }

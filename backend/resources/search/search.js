@@ -20,6 +20,8 @@ const CUISINE_WORDS = CUISINES.map((cuisine) => [
 function textFilter(typed) {
   if (!typed) return [null, 0];
   const words = searchWords(typed);
+  // Only punctuation was typed. An empty pattern matches no name.
+  if (!words.length) return [[''], 0];
   const named = CUISINE_WORDS.filter(([, label]) => words.every((word) => label.includes(word)));
   return [
     words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`),
