@@ -1,4 +1,5 @@
 // Everyone here is invented. In each city the first locality is the centre, and the others lie around it.
+// The last of `hirers` runs the `business`.
 // `kinds` names one entry of cooks.js for each of `cooks`, in order.
 
 const SMALLER_CITY = [
@@ -35,7 +36,7 @@ export const CITIES = [
     localities: list('Andheri West, Versova, Juhu, Jogeshwari West, Vile Parle West'),
     cuisines: ['maharashtrian', 'gujarati', 'konkani', 'north_indian', 'chaat', 'goan'],
     language: 'marathi',
-    hirers: list('Neha Kulkarni, Farhan Merchant, Priya Desai'),
+    hirers: list('Neha Kulkarni, Farhan Merchant, Sheetal More, Priya Desai'),
     business: 'Sea Breeze Bistro',
     cooks: list(`Sangeeta Pawar, Mangal Jadhav, Hansa Mehta, Kevin Fernandes, Jayesh Thakkar, Ramdas Sawant,
       Rukhsana Shaikh, Aditya Naik, Bhanwar Purohit`),
@@ -46,7 +47,7 @@ export const CITIES = [
     localities: list('Hauz Khas, Malviya Nagar, South Extension, Greater Kailash, Lajpat Nagar'),
     cuisines: ['north_indian', 'punjabi', 'mughlai', 'tandoor', 'chaat', 'awadhi'],
     language: 'punjabi',
-    hirers: list('Ritu Malhotra, Karan Sethi, Zoya Ansari'),
+    hirers: list('Ritu Malhotra, Karan Sethi, Meher Gill, Zoya Ansari'),
     business: 'The Courtyard Kitchen',
     cooks:
       list(`सुनीता रावत, Kamla Bisht, Harpreet Kaur, Deepak Thapa, Naresh Gupta, Mohan Singh, Shabnam Khatoon,
@@ -58,7 +59,7 @@ export const CITIES = [
     localities: list('Madhapur, Kondapur, Jubilee Hills, Gachibowli'),
     cuisines: ['hyderabadi', 'andhra', 'biryani', 'south_indian', 'north_indian'],
     language: 'telugu',
-    hirers: list('Swathi Reddy, Abdul Rahman, Kiran Varma'),
+    hirers: list('Swathi Reddy, Abdul Rahman, Lavanya Rao, Kiran Varma'),
     business: 'Deccan Table',
     cooks:
       list(`Padma Goud, Anitha Rao, Nasreen Sultana, Sandeep Raju, Venkat Naidu, Yadamma Mudiraj, Bhavani Devi,
@@ -70,7 +71,7 @@ export const CITIES = [
     localities: list('Adyar, Besant Nagar, RA Puram, Mylapore, Velachery'),
     cuisines: ['tamil', 'chettinad', 'south_indian', 'kerala', 'sweets'],
     language: 'tamil',
-    hirers: list('Janani Raman, Suresh Babu, Anita George'),
+    hirers: list('Janani Raman, Suresh Babu, Deepa Krishnan, Anita George'),
     business: 'Marina House Hotel',
     cooks:
       list(`K. Selvi, Vasanthi Murugan, Revathi Sekar, Antony Raj, S. Ganesan, Malar Kannan, Fathima Beevi,
@@ -82,7 +83,7 @@ export const CITIES = [
     localities: list('Ballygunge, Kalighat, Park Circus, Kasba, Jodhpur Park'),
     cuisines: ['bengali', 'odia', 'mughlai', 'sweets', 'north_indian'],
     language: 'bengali',
-    hirers: list('Moumita Sen, Anirban Ghosh, Pooja Agarwal'),
+    hirers: list('Moumita Sen, Anirban Ghosh, Ishita Roy, Pooja Agarwal'),
     business: 'Adda Corner',
     cooks: list(`Malati Das, Shefali Mondal, Rina Saha, Peter Gomes, Tapan Pal, Gopal Sahoo, Anjali Halder,
       Sourav Dutta, Bimal Maity`),

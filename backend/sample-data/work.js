@@ -76,6 +76,28 @@ export const FRESH_JOBS = [
     budget: 5000,
     occasion: 'puja',
   },
+  {
+    category: 'catering',
+    title: 'Boxed lunches for an office day out',
+    startTime: '11:00',
+    endTime: '13:00',
+    guestCount: 80,
+    menuType: 'veg',
+    budget: 400,
+    occasion: 'office',
+    serviceStyle: 'boxed',
+  },
+  {
+    category: 'chef',
+    title: 'Weekend brunch chef',
+    recurring: true,
+    weekdays: [6, 0],
+    startTime: '08:00',
+    endTime: '16:00',
+    budget: 2000,
+    budgetUnit: 'day',
+    venueType: 'cafe',
+  },
 ];
 
 export const NOTES = [
