@@ -114,7 +114,8 @@ function buildIndex() {
       addName(list, { spelling: name, name, kind: office.isBranch ? 'branch' : 'office', spot });
       // People ask for Naraina, which the post knows only as "Naraina Village".
       const core = name.replace(PART_OF_PLACE, '');
-      if (core !== name && list === rows.urban) addName(list, { spelling: core, name, kind: 'part', spot });
+      if (core !== name && core !== area.city && list === rows.urban)
+        addName(list, { spelling: core, name, kind: 'part', spot });
     }
   }
 

@@ -47,6 +47,8 @@ const WAYS_TO_TYPE = {
     મણિનગર: 'Maninagar, Ahmedabad',
     மயிலாப்பூர்: 'Mylapore, Chennai',
     మాదాపూర్: 'Madhapur, Hyderabad',
+    വൈറ്റില: 'Vyttila, Kochi',
+    पहाड़गंज: 'Paharganj, Delhi',
     ಜಯನಗರ: 'Jayanagar, Bengaluru',
   },
   'an unfinished name': { yelah: 'Yelahanka, Bengaluru', ghatk: 'Ghatkopar, Mumbai' },

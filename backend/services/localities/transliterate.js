@@ -50,5 +50,7 @@ export function transliterate(text) {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]|\u200c|\u200d/g, '')
+    .replace(/\u0921\u093c|\u09a1\u09bc/g, '\u0930') // a dotted d is heard as r
+    .replace(/\u0d31\u0d4d\u0d31/g, '\u0d1f') // and Malayalam's double r as t
     .replace(INDIAN_LETTERS, transliterateWord);
 }

@@ -44,6 +44,7 @@ export default function StreetMap({ token, center, zoom, ringsKm, marks, onPress
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
+      requestDisallowInterceptTouchEvent
       onPress={({ geometry: { coordinates } }) => onPress?.({ lat: coordinates[1], lng: coordinates[0] })}
       onMapIdle={({ properties }) => onZoom(properties.zoom)}
       onDidFinishLoadingMap={onLoad}
