@@ -23,7 +23,7 @@ export function Select({
 
   return (
     <Field label={label} hint={hint} error={error} grow={grow}>
-      <View className={controlBox({ error })}>
+      <View className={`overflow-hidden ${controlBox({ error })}`}>
         <Picker
           aria-label={name}
           accessibilityLabel={name}

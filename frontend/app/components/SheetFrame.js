@@ -55,12 +55,13 @@ export function SheetFrame({ onClose, header, footer, children }) {
         <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
           {header}
           {children}
+          {/* The sheet takes its height from what scrolls, so the footer overlaps a gap of its own size. */}
           <View style={{ height: footerHeight }} />
         </BottomSheetScrollView>
         <View
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          className="absolute inset-x-0 bottom-0 bg-card"
-          style={{ paddingBottom: insets.bottom }}
+          className="bg-card"
+          style={{ marginTop: -footerHeight, paddingBottom: insets.bottom }}
         >
           {footer}
         </View>

@@ -1,4 +1,4 @@
-import { changeEffect, field, ownProfile, picture, profileInput, ratesQuery, usualRates } from '@cook/rules';
+import { changeEffect, field, ownProfile, picture, profileInput } from '@cook/rules';
 import { PROFILE } from '../people';
 
 function saveProfile({ input, server }) {
@@ -11,7 +11,6 @@ export default {
   'GET /me/profile': { gives: ownProfile, reply: ({ server }) => server.profile ?? PROFILE },
   'PUT /me/profile': { takes: profileInput, gives: ownProfile, reply: saveProfile },
   'POST /me/profile/preview': { takes: profileInput, gives: changeEffect, reply: { ending: [] } },
-  'GET /rates': { takes: ratesQuery, gives: usualRates, reply: { range: null } },
   'POST /media': {
     gives: picture,
     reply: { id: '00000000-0000-4000-8000-0000000000f1', url: '/media/1', thumbUrl: '/media/1?size=thumb' },

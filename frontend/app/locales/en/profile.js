@@ -31,7 +31,7 @@ export default {
   setUp: {
     title: 'Your profile',
     intro: 'Choose your work to start. You can fill in the rest later.',
-    save: 'Save and find work',
+    save: 'Find work',
     hireInstead: 'I need a cook instead',
   },
   work: 'What work do you do?',
@@ -55,7 +55,6 @@ export default {
     month: 'Rate a month',
     day: 'Rate a day',
     plate: 'Rate a plate',
-    usual: 'Usual near you for %{category}: %{low}–%{high}',
     note: 'Hirers pay you directly. We take no commission.',
   },
   food: { title: 'Your food', menus: 'Menus', cuisines: 'Cuisines' },
@@ -92,5 +91,5 @@ export default {
     title: { one: 'This ends 1 application', other: 'This ends %{count} applications' },
     confirm: 'Save anyway',
   },
-  preview: { open: 'Preview', title: 'As hirers see you', category: 'Category' },
+  preview: { open: 'Preview', title: 'As hirers see you' },
 };

@@ -55,7 +55,7 @@ function Summary({ profile }) {
           <Tags labels={categories.map((category) => term('category', category))} />
         </View>
       </View>
-      <Button size="small" icon="pencil" label={t('profile.edit')} onPress={() => goTo('EditProfile')} />
+      <Button size="small" icon="pencil" label={t('profile.edit')} onPress={() => goTo('ProfileEditor')} />
       <Switch
         label={t('profile.visible')}
         value={profile.visible}
@@ -92,7 +92,7 @@ function Gaps({ profile }) {
           divider={index > 0}
           icon={GAP_ICONS[part]}
           title={t(`profile.gaps.${part}`)}
-          onPress={() => (part === 'id' ? goTo('IdUpload') : goTo('EditProfile', { part }))}
+          onPress={() => (part === 'id' ? goTo('IdUpload') : goTo('ProfileEditor', { part }))}
         />
       ))}
     </Card>

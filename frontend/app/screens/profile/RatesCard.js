@@ -1,26 +1,12 @@
 import { defaultUnit, listedBy, RATE_FIELDS } from '@cook/rules';
 import { View } from 'react-native';
-import { useApiQuery, useMe } from '../../api';
+import { useMe } from '../../api';
 import { Card, Input, Text } from '../../components';
-import { t, term } from '../../locales';
-import { formatMoney } from '../../locales/format';
-
-function UsualRange({ category }) {
-  const { lat, lng } = useMe().location;
-  const range = useApiQuery('/rates', { lat, lng, category }).data?.range;
-  if (!range) return null;
-  return (
-    <Text variant="small">
-      {t('profile.rates.usual', {
-        category: term('category', category),
-        low: formatMoney(range.low),
-        high: formatMoney(range.high),
-      })}
-    </Text>
-  );
-}
+import { UsualRange } from '../../components/UsualRange';
+import { t } from '../../locales';
 
 export function RatesCard({ form }) {
+  const { location } = useMe();
   const { categories } = form.values;
   if (categories.length === 0) return null;
 
@@ -37,7 +23,7 @@ export function RatesCard({ form }) {
           {categories
             .filter((category) => defaultUnit(category) === unit)
             .map((category) => (
-              <UsualRange key={category} category={category} />
+              <UsualRange key={category} category={category} place={location} />
             ))}
         </View>
       ))}

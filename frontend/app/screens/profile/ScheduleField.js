@@ -14,16 +14,20 @@ function Shift({ shift, onChange, onRemove }) {
 
   return (
     <View className="gap-1 border-t border-accent pt-2">
-      {shift.preset ? (
-        <View className="flex-row items-center justify-between gap-2">
-          <Text variant="label">{name}</Text>
+      <View className="flex-row items-center gap-2">
+        <Text variant="label" grow>
+          {name}
+        </Text>
+        {shift.preset ? (
           <Text variant="small">{hours}</Text>
-        </View>
-      ) : (
-        <View className="flex-row items-end gap-2">
-          <TimeField label={t('profile.week.from')} grow {...field('startTime')} />
-          <TimeField label={t('profile.week.to')} grow {...field('endTime')} />
+        ) : (
           <IconButton icon="trash" label={t('profile.week.remove', { hours })} onPress={onRemove} />
+        )}
+      </View>
+      {shift.preset ? null : (
+        <View className="flex-row gap-2">
+          <TimeField name={t('profile.week.from')} grow {...field('startTime')} />
+          <TimeField name={t('profile.week.to')} grow {...field('endTime')} />
         </View>
       )}
       <WeekdayPicker

@@ -1,11 +1,13 @@
 import { profileInput } from '@cook/rules';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { api, updateMe, useApiQuery } from '../../api';
 import { Button, confirm, hasData, QueryState, Screen, Text, toast } from '../../components';
 import { useAction, useAppForm, useLeaveGuard } from '../../forms';
 import { problemText, t } from '../../locales';
 import { SignOutLink } from '../auth/SignOutLink';
 import { changesOf, draftOf } from './draft';
+import { Preview } from './Preview';
 import { SECTIONS } from './sections';
 
 /** Names the open applications that the change would end, and asks first. */
@@ -34,8 +36,15 @@ function Editor({ title, intro, saveLabel, profile, part, children, ...formOptio
 
   const forPart = SECTIONS.filter(({ parts }) => parts.includes(part));
 
+  const footer = (
+    <View className="flex-row gap-2">
+      <Preview draft={form.values} profile={profile} />
+      <Button label={saveLabel} busy={form.busy} onPress={form.submit} grow />
+    </View>
+  );
+
   return (
-    <Screen title={title} footer={<Button label={saveLabel} busy={form.busy} onPress={form.submit} />}>
+    <Screen title={title} footer={footer}>
       {intro ? <Text>{intro}</Text> : null}
       {(forPart.length > 0 ? forPart : SECTIONS).map(({ Section }, index) => (
         <Section key={index} form={form} profile={profile} />

@@ -9,7 +9,7 @@ export default [
     audience: ['pro'],
     tab: { icon: 'person', label: 'profile.title', order: 90 },
   },
-  { name: 'EditProfile', component: EditProfileScreen, path: 'profile/edit', audience: ['pro'] },
+  { name: 'ProfileEditor', component: EditProfileScreen, path: 'profile/edit', audience: ['pro'] },
   {
     name: 'SetUpProfile',
     component: SetUpProfileScreen,
