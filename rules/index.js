@@ -32,5 +32,7 @@ export * from './schemas/job.js';
 export * from './schemas/notification.js';
 
 // Deletion
+export * from './deletion.js';
+export * from './schemas/deletion.js';
 
 // ID checks, moderation and support

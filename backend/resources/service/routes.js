@@ -1,7 +1,7 @@
 import { serverConfig } from '@cook/rules';
-import { sql } from 'kysely';
 import * as z from 'zod';
 import { forgetOldReplies } from '../../http/idempotency.js';
+import { countOverduePurges } from '../deletion/purge.js';
 
 export const routes = [
   {
@@ -9,11 +9,11 @@ export const routes = [
     url: '/health',
     summary: '200 when the server is ready',
     public: true,
-    reply: z.object({ status: z.literal('ok') }),
-    async handler(ctx) {
-      await sql`select 1`.execute(ctx.db);
-      return { status: 'ok' };
-    },
+    reply: z.object({
+      status: z.literal('ok'),
+      overduePurges: z.int().describe('Above 0 needs an operator'),
+    }),
+    handler: async (ctx) => ({ status: 'ok', overduePurges: await countOverduePurges(ctx) }),
   },
   {
     method: 'GET',

@@ -1,0 +1,12 @@
+-- All that a purge leaves: when it happened, and nothing of whom. The last two steps happen outside the
+-- transaction that erases the rows, so an empty one is work still to do, after a crash too.
+create table erasures (
+  id uuid primary key default gen_random_uuid(),
+  due_at timestamptz not null,
+  rows_erased_at timestamptz not null,
+  files_removed_at timestamptz,
+  scrubbed_at timestamptz
+);
+create index on erasures (due_at) where files_removed_at is null or scrubbed_at is null;
+
+create index on users (deletion_requested_at) where deletion_requested_at is not null;
