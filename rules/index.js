@@ -29,6 +29,8 @@ export * from './schemas/hiring.js';
 export * from './schemas/job.js';
 
 // Chat, calls and updates
+export * from './chat.js';
+export * from './schemas/chat.js';
 export * from './schemas/notification.js';
 
 // Deletion

@@ -47,3 +47,8 @@ export const notifications = field.pageOf(notification).extend({ unread: z.int()
 export const readInput = z.object({
   ids: field.setOf(field.id).optional().describe('Leave out to mark all'),
 });
+
+export const pushTokenInput = z.object({
+  token: field.text(500),
+  platform: field.oneOf(['android', 'ios', 'web']),
+});

@@ -31,6 +31,7 @@ create table messages (
   constraint sent_once unique (sender_id, client_id)
 );
 create unique index one_message_a_picture on messages (media_id) where media_id is not null;
+create index on messages (conversation_id, position) where removed_at is not null;
 
 -- Only calls that are ringing or under way. A row goes when its call ends.
 create table calls (
@@ -39,8 +40,10 @@ create table calls (
   caller_id uuid not null references users on delete cascade,
   callee_id uuid not null references users on delete cascade,
   answered boolean not null default false,
-  -- The caller's server keeps moving this on. If it dies, the call lapses and nobody stays busy.
-  lapses_at timestamptz not null
+  -- Each side's server keeps moving its time on. If one dies, the call lapses and nobody stays busy.
+  caller_until timestamptz not null,
+  -- Before an answer, this is when the ringing stops.
+  callee_until timestamptz not null
 );
 
 create table push_tokens (

@@ -1,6 +1,7 @@
 import { LIMITS } from '@cook/rules';
 import { countOf } from '../../database/paging.js';
 import { conflict, forbidden, invalid, notFound, Refusal, throttle } from '../../refusal.js';
+import { isInChatWith } from '../chat/pictures.js';
 import { lockCaller } from '../people/people.js';
 import { refreshListing } from '../search/listings.js';
 import { prepareUpload } from './pictures.js';
@@ -31,7 +32,7 @@ async function limitGallery(ctx, _id, user) {
 const KINDS = {
   avatar: { roles: ['hirer', 'pro'], readers: anyone, removable: true, added: replaceAvatar },
   gallery: { roles: ['pro'], readers: anyone, removable: true, added: limitGallery },
-  chat: { roles: ['hirer', 'pro'], readers: owner },
+  chat: { roles: ['hirer', 'pro'], readers: isInChatWith },
   // Moderators see an ID through their own route, which logs each view.
   id_doc: { roles: ['pro'], readers: nobody, isDocument: true },
 };

@@ -58,6 +58,29 @@ export async function notify(ctx, ...notices) {
   );
 }
 
+const fromPerson = (userId, type, actorId) => (eb) => eb.and({ userId, type, actorId });
+
+/** For what comes in bursts, such as messages: one row for each person, renewed only once it has been read. */
+export async function notifyOnce(ctx, notice) {
+  const same = fromPerson(notice.userId, notice.type, notice.actorId);
+  const waiting = await ctx.db
+    .with('cleared', (db) => db.deleteFrom('notifications').where(same).where('readAt', 'is not', null))
+    .selectFrom('notifications')
+    .select('id')
+    .where(same)
+    .where('readAt', 'is', null)
+    .executeTakeFirst();
+  if (!waiting) await notify(ctx, notice);
+}
+
+export const markReadFrom = (ctx, type, actorId) =>
+  ctx.db
+    .updateTable('notifications')
+    .set({ readAt: ctx.now() })
+    .where(fromPerson(ctx.user.id, type, actorId))
+    .where('readAt', 'is', null)
+    .execute();
+
 export async function listNotifications(ctx, page) {
   const mine = (query) => query.where('userId', '=', ctx.user.id);
   return {

@@ -1,5 +1,6 @@
-import { field, notifications, readInput } from '@cook/rules';
+import { field, notifications, pushTokenInput, readInput } from '@cook/rules';
 import { listNotifications, markRead } from './notifications.js';
+import { forgetPushToken, savePushToken } from './push-tokens.js';
 
 export const routes = [
   {
@@ -18,5 +19,20 @@ export const routes = [
     evenWhen: ['suspended'],
     body: readInput,
     handler: (ctx, { body }) => markRead(ctx, body.ids),
+  },
+  {
+    method: 'PUT',
+    url: '/me/push-token',
+    summary: "Record this device's push token. It goes when the sign-in ends",
+    evenWhen: ['suspended'],
+    body: pushTokenInput,
+    handler: (ctx, { body }) => savePushToken(ctx, body),
+  },
+  {
+    method: 'DELETE',
+    url: '/me/push-token',
+    summary: "Forget this device's push token",
+    evenWhen: ['suspended'],
+    handler: forgetPushToken,
   },
 ];
