@@ -1,0 +1,52 @@
+import assert from 'node:assert/strict';
+import { afterEach, test } from 'node:test';
+import { inDays } from '../../test/remote-people.js';
+import { refused, startWorld } from '../../test/world.js';
+
+const world = await startWorld();
+afterEach(world.resetClock);
+
+async function offered() {
+  const make = world.patch();
+  const [hirer, pro] = [await make.hirer(), await make.pro()];
+  const send = () =>
+    hirer.post('/offers', { proId: pro.id, category: 'house_cook', startDate: inDays(2), rate: '8,000' });
+  return { hirer, pro, send, url: `/offers/${(await send()).id}` };
+}
+
+test('an offer unlocks nothing until the professional accepts it', async () => {
+  const { hirer, pro, url, send } = await offered();
+  assert.doesNotMatch(JSON.stringify([await hirer.get('/offers'), await pro.get('/offers')]), /\+91/);
+  assert.deepEqual((await hirer.get('/hires')).items, []);
+  await refused(hirer.post(`${url}/accept`), 403);
+  await refused(send(), 409, 'offer_waiting');
+
+  const hire = await pro.post(`${url}/accept`);
+  assert.deepEqual(
+    [hire.jobId, hire.rate, hire.rateUnit, hire.hirer.phone],
+    [null, 8000, 'month', hirer.contact],
+  );
+  const [{ type, payload }] = (await hirer.get('/notifications')).items;
+  assert.deepEqual([type, payload.hireId], ['offer.accepted', hire.id]);
+  await refused(pro.post(`${url}/accept`), 409);
+});
+
+test('a withdrawn or declined offer cannot be accepted', async () => {
+  const [first, second] = [await offered(), await offered()];
+  await first.hirer.post(`${first.url}/withdraw`);
+  await second.pro.post(`${second.url}/decline`);
+  for (const { pro, url } of [first, second]) await refused(pro.post(`${url}/accept`), 409);
+});
+
+test('a professional who no longer fits cannot accept', async () => {
+  const { pro, url } = await offered();
+  await pro.put('/me/profile', { categories: ['chef'], radiusKm: 5 });
+  await refused(pro.post(`${url}/accept`), 409, 'unfit_category');
+});
+
+test('an offer left unanswered past its start date is declined', async () => {
+  const { hirer } = await offered();
+  world.advance({ days: 3 });
+  await world.runTask('expire-offers');
+  assert.equal((await hirer.get('/offers')).items[0].status, 'declined');
+});
