@@ -78,6 +78,8 @@ export const account = z.object({
   deletionRequestedAt: field.moment.nullable(),
 });
 
+export const roleStanding = z.object({ canChange: z.boolean() });
+
 export const session = z.object({ token: z.string(), user: account });
 
 export const codeSent = z.object({ resendSeconds: z.int() });

@@ -51,7 +51,7 @@ export async function changeContact(ctx, contact) {
   return readAccount(ctx, ctx.user.id);
 }
 
-async function leaveRole(ctx) {
+export async function canChangeRole(ctx) {
   const { id } = ctx.user;
   const { rows } = await sql`
     select 1 from jobs where hirer_id = ${id}
@@ -60,8 +60,12 @@ async function leaveRole(ctx) {
     union all select 1 from hires where ${id} in (hirer_id, pro_id)
     union all select 1 from conversations where ${id} in (hirer_id, pro_id)
     limit 1`.execute(ctx.db);
-  if (rows.length) throw conflict('role_fixed');
-  await ctx.db.deleteFrom('invitations').where('proId', '=', id).execute();
+  return rows.length === 0;
+}
+
+async function leaveRole(ctx) {
+  if (!(await canChangeRole(ctx))) throw conflict('role_fixed');
+  await ctx.db.deleteFrom('invitations').where('proId', '=', ctx.user.id).execute();
 }
 
 /** The badge vouches for a name, so a new name needs a new check. */

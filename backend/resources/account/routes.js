@@ -1,5 +1,5 @@
-import { account, accountInput } from '@cook/rules';
-import { readAccount, updateAccount } from './account.js';
+import { account, accountInput, roleStanding } from '@cook/rules';
+import { canChangeRole, readAccount, updateAccount } from './account.js';
 
 export const routes = [
   {
@@ -17,5 +17,13 @@ export const routes = [
     body: accountInput,
     reply: account,
     handler: (ctx, { body }) => updateAccount(ctx, body),
+  },
+  {
+    method: 'GET',
+    url: '/me/role',
+    summary: 'Whether the role can still change',
+    roles: ['hirer', 'pro'],
+    reply: roleStanding,
+    handler: async (ctx) => ({ canChange: await canChangeRole(ctx) }),
   },
 ];
