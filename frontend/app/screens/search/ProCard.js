@@ -8,9 +8,10 @@ import { formatDistance, formatMoney, formatRate, formatYears, joinFacts } from 
 const TAG_LETTERS = 32;
 const TAG_PADDING = 4;
 
-function tagsOf(pro) {
+function tagsOf(pro, wanted) {
+  const cuisines = new Set([...pro.cuisines.filter((id) => wanted.includes(id)), ...pro.cuisines]);
   const labels = [
-    ...pro.cuisines.slice(0, 2).map((id) => term('cuisine', id)),
+    ...[...cuisines].slice(0, 2).map((id) => term('cuisine', id)),
     ...pro.menuTypes.map((id) => term('menu', id)),
   ];
   let letters = 0;
@@ -38,9 +39,21 @@ function factsOf({ pro, category, guestCount, quote }) {
  * A professional in a list, with the rate of `category`; a plate rate is also multiplied by `guestCount`.
  *
  * `quote` (`{ amount, unit }`) replaces the listed rate. `onTick` adds the compare box, which `ticked` fills.
+ * Any of `cuisines` that they cook is tagged first.
  * `aside` ends the band in place of the distance. Children go under the facts, and may hold buttons.
  */
-export function ProCard({ pro, category, guestCount, quote, aside, ticked, onTick, onPress, children }) {
+export function ProCard({
+  pro,
+  category,
+  guestCount,
+  cuisines = [],
+  quote,
+  aside,
+  ticked,
+  onTick,
+  onPress,
+  children,
+}) {
   const facts = factsOf({ pro, category, guestCount, quote });
   const spoken = [pro.name, pro.verified && t('common.verified'), ratingText(pro), ...Object.values(facts)];
 
@@ -79,7 +92,7 @@ export function ProCard({ pro, category, guestCount, quote, aside, ticked, onTic
               </Text>
             ) : null}
           </View>
-          <Tags labels={tagsOf(pro)} />
+          <Tags labels={tagsOf(pro, cuisines)} />
         </View>
         <Avatar name={pro.name} url={pro.avatarUrl} />
       </View>

@@ -9,13 +9,17 @@ import { goTo } from '../../navigation/goTo';
  * The professionals ticked for Compare. The third tick opens it, and a fourth is refused.
  * `need` goes along as Compare's other params: a search's filters, or `{ jobId }`.
  */
-export function useTicks(need) {
-  const [ids, setIds] = useState([]);
+export function useTicks(need = {}) {
+  const [ticked, setTicked] = useState({ ids: [] });
+  // Ticks belong to one category: a caterer is not compared with a house cook by accident.
+  const ids = ticked.category === need.category ? ticked.ids : [];
+  const setIds = (chosen) => setTicked({ ids: chosen, category: need.category });
   const compare = (chosen) => goTo('Compare', { ...need, ids: chosen.join(',') });
 
   function toggle(id) {
     if (ids.includes(id)) return setIds(ids.filter((other) => other !== id));
-    if (ids.length === LIMITS.compare) return toast(t('search.ticks.full', { max: LIMITS.compare }));
+    if (ids.length === LIMITS.compare)
+      return toast(t('search.ticks.full', { max: LIMITS.compare }), { icon: 'info' });
     const chosen = [...ids, id];
     setIds(chosen);
     if (chosen.length === LIMITS.compare) compare(chosen);

@@ -1,0 +1,124 @@
+import { field } from '@cook/rules';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { api, queryClient, queryKey, useApiQuery, useMe } from '../../../api';
+import { Button, Card, EmptyState, hasData, IconButton, QueryState, Row, Screen } from '../../../components';
+import { useAction } from '../../../forms';
+import { t } from '../../../locales';
+import { goTo } from '../../../navigation/goTo';
+import { readFilters, toParams } from '../filters';
+import { recentlyViewed } from '../recent';
+import { About } from './About';
+import { Gallery } from './Gallery';
+import { Reviews } from './Reviews';
+import { ScheduleGrid } from './ScheduleGrid';
+import { Summary } from './Summary';
+
+function FavouriteButton({ pro }) {
+  const save = useAction(
+    (keep) => api[keep ? 'put' : 'delete'](`/favourites/${pro.id}`, keep ? {} : undefined),
+    {
+      onSuccess: (_reply, favourite) =>
+        queryClient.setQueryData(queryKey(`/pros/${pro.id}`), { ...pro, favourite }),
+    },
+  );
+  const kept = save.isPending ? save.variables : pro.favourite;
+  return (
+    <IconButton
+      icon={kept ? 'heart-fill' : 'heart'}
+      label={kept ? t('search.favourites.remove') : t('search.favourites.add')}
+      onPress={() => save.isPending || save.mutate(!kept)}
+    />
+  );
+}
+
+function Actions({ pro }) {
+  return (
+    <View className="flex-row gap-2">
+      <Button
+        size="small"
+        variant="secondary"
+        icon="comment"
+        label={t('search.pro.chat')}
+        onPress={() => goTo('Conversation', { userId: pro.id })}
+      />
+      <Button
+        grow
+        size="small"
+        label={t('search.pro.invite')}
+        onPress={() => goTo('Invite', { proId: pro.id })}
+      />
+    </View>
+  );
+}
+
+function Profile({ pro, need }) {
+  const me = useMe();
+  const hiring = me.role === 'hirer';
+  const canReport = me.id !== pro.id && me.role !== 'moderator';
+
+  useEffect(() => {
+    if (hiring) recentlyViewed.add(pro.id);
+  }, [hiring, pro.id]);
+
+  const actions = (
+    <>
+      {hiring ? <FavouriteButton pro={pro} /> : null}
+      {canReport ? (
+        <IconButton
+          icon="report"
+          label={t('search.pro.report')}
+          onPress={() => goTo('Report', { kind: 'user', id: pro.id, userId: pro.id })}
+        />
+      ) : null}
+    </>
+  );
+
+  return (
+    <Screen title={pro.name} actions={actions} footer={hiring ? <Actions pro={pro} /> : null}>
+      <Summary pro={pro} need={need} />
+      <Gallery pro={pro} />
+      <About pro={pro} />
+      <ScheduleGrid availability={pro.availability} />
+      {hiring ? (
+        <Card flush>
+          <Row
+            icon="paper-airplane"
+            title={t('search.pro.offer')}
+            subtitle={t('search.pro.offerHint')}
+            onPress={() => goTo('Offer', toParams({ proId: pro.id, ...need }))}
+          />
+        </Card>
+      ) : null}
+      <Reviews pro={pro} canReport={me.role !== 'moderator'} />
+    </Screen>
+  );
+}
+
+/** Paused, blocked, suspended and deleted profiles all read the same, so the reason stays private. */
+function Gone() {
+  const hiring = useMe().role === 'hirer';
+  useEffect(() => {
+    // The list that led here was out of date.
+    queryClient.invalidateQueries({ queryKey: queryKey('/search') });
+  }, []);
+  const action = hiring ? { label: t('search.findCook'), onPress: () => goTo('Search') } : undefined;
+  return <EmptyState icon="person" title={t('search.pro.gone')} action={action} />;
+}
+
+/** Its params are the professional's `id`, and the `category` and `guestCount` that the hirer came with. */
+export function ProDetailScreen({ route: { params } }) {
+  const id = field.id.safeParse(params.id).data;
+  const query = useApiQuery(`/pros/${id}`, undefined, { enabled: Boolean(id) });
+  const { category, guestCount } = readFilters(params);
+
+  if (hasData(query)) {
+    const need = query.data.categories.includes(category) ? { category, guestCount } : {};
+    return <Profile pro={query.data} need={need} />;
+  }
+  return (
+    <Screen title={t('search.pro.title')}>
+      {!id || query.error?.status === 404 ? <Gone /> : <QueryState query={query} />}
+    </Screen>
+  );
+}

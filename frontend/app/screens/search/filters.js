@@ -1,0 +1,109 @@
+// A search's filters live in its screen's params, so that a link, a tile or a recent search can set them all.
+import {
+  CATEGORIES,
+  foreignTo,
+  isEvent,
+  istDate,
+  searchCategory,
+  searchQuery,
+  TIME_PRESETS,
+} from '@cook/rules';
+import { detailText } from '../../components/DetailField';
+import { t, term } from '../../locales';
+import { formatDate, formatGuests, formatTimeRange, formatWeekdays, joinFacts } from '../../locales/format';
+
+const DEFAULT_RADIUS_KM = 10;
+
+export const today = () => istDate(Date.now());
+
+/** The name of the preset that runs between these times, if one does. */
+export const presetOf = (startTime, endTime) =>
+  Object.keys(TIME_PRESETS).find(
+    (id) => TIME_PRESETS[id].startTime === startTime && TIME_PRESETS[id].endTime === endTime,
+  );
+
+export function timeText(startTime, endTime) {
+  const preset = presetOf(startTime, endTime);
+  return preset ? term('time', preset) : formatTimeRange(startTime, endTime);
+}
+
+const detail = (name) => (value) => detailText(name, value);
+
+/** Each filter's value in words, in the order in which filters are listed. `from` stands for `to` as well. */
+const WORDS = {
+  category: (id) => term('category', id),
+  guestCount: formatGuests,
+  radiusKm: (distance) => t('common.km', { distance }),
+  q: (text) => `“${text}”`,
+  venueType: detail('venueType'),
+  level: detail('level'),
+  workType: detail('workType'),
+  meals: detail('meals'),
+  serviceStyle: detail('serviceStyle'),
+  date: formatDate,
+  weekdays: formatWeekdays,
+  from: (from, { to }) => timeText(from, to),
+  menuType: detail('menuType'),
+  cuisine: (id) => term('cuisine', id),
+  language: (id) => term('language', id),
+  minRating: (stars) => t('search.filters.stars', { stars }),
+  verifiedOnly: () => t('search.filters.verified'),
+};
+
+export const FILTER_NAMES = Object.keys(WORDS);
+
+/** Filters that would contradict each other: setting one clears the other. */
+const RIVALS = { date: 'weekdays', weekdays: 'date', from: 'meals', meals: 'from' };
+
+const isSet = (value) => value != null && value !== false && value.length !== 0;
+const onlySet = (values) => Object.fromEntries(Object.entries(values).filter(([, value]) => isSet(value)));
+
+/** `filters` with `changes`, less whatever those make pointless, such as guests once the category is Chef. */
+export function changeFilters(filters, changes) {
+  const next = onlySet({ ...filters, ...changes });
+  for (const name of Object.keys(onlySet(changes))) delete next[RIVALS[name]];
+  for (const name of foreignTo([next.category], 'filters')) delete next[name];
+  if (!next.from) delete next.to;
+  return { radiusKm: DEFAULT_RADIUS_KM, ...next };
+}
+
+/** The filters in a screen's params. One that cannot be read, or a date that has passed, is left out. */
+export function readFilters(params = {}) {
+  const read = (name) => searchQuery.out.shape[name].safeParse(params[name]).data;
+  const filters = Object.fromEntries([...FILTER_NAMES, 'to'].map((name) => [name, read(name)]));
+  if (!Number.isInteger(filters.guestCount)) filters.guestCount = null;
+  if (filters.date < today()) filters.date = null;
+  return changeFilters(filters, { category: searchCategory(filters) });
+}
+
+/** Filters as plain params, which is how they appear in an address. */
+export const toParams = (filters) =>
+  Object.fromEntries(Object.entries(onlySet(filters)).map(([name, value]) => [name, String(value)]));
+
+export const filterText = (name, filters) => WORDS[name](filters[name], filters);
+
+export const activeFilters = (filters) => FILTER_NAMES.filter((name) => name in filters);
+
+/** "House Cook · 5 km · Morning". */
+export const describeSearch = (filters) =>
+  joinFacts(...activeFilters(filters).map((name) => filterText(name, filters)));
+
+/** What the category's tile asks for first. */
+export const askedFilters = ({ category }) => CATEGORIES[category]?.asks ?? [];
+
+/** The job form's fields that a search already answers. */
+export function jobFromSearch(filters) {
+  const { category, cuisine, date, from, to, weekdays, menuType, guestCount } = filters;
+  const details = (CATEGORIES[category]?.jobDetails ?? []).map((name) => [name, filters[name]]);
+  return onlySet({
+    category,
+    guestCount,
+    menuType,
+    cuisines: cuisine && [cuisine],
+    startDate: date,
+    weekdays: isEvent(category) ? null : weekdays,
+    startTime: from,
+    endTime: to,
+    ...Object.fromEntries(details),
+  });
+}

@@ -1,0 +1,76 @@
+import { CUISINES, LANGUAGES, SEARCH_RADII_KM } from '@cook/rules';
+import { View } from 'react-native';
+import { Button, ChipGroup, DateField, Switch, WeekdayPicker } from '../../../components';
+import { DetailField } from '../../../components/DetailField';
+import { GuestsField } from '../../../components/GuestsField';
+import { t, termOptions } from '../../../locales';
+import { CategoryField } from '../CategoryField';
+import { filterText, today } from '../filters';
+import { TimeOfDayField } from '../TimeOfDayField';
+
+const MIN_RATINGS = [3, 4, 4.5];
+const OPTIONS_SHOWN = 5;
+
+const optionsOf = (name, values) =>
+  values.map((value) => ({ value, label: filterText(name, { [name]: value }) }));
+
+function DateFilter(field) {
+  return (
+    <View className="flex-row items-end gap-2">
+      <DateField grow min={today()} {...field} />
+      {field.value ? (
+        <Button
+          variant="link"
+          label={t('common.clear')}
+          name={t('search.filters.anyDate')}
+          onPress={() => field.onChange(null)}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+/** Each filter's control. Any other filter is one of a category's details. */
+const CONTROLS = {
+  category: (field) => <CategoryField {...field} />,
+  guestCount: (field, { filters, change }) => (
+    <GuestsField {...field} category={filters.category} onSwitch={(category) => change({ category })} />
+  ),
+  radiusKm: (field) => <ChipGroup {...field} options={optionsOf('radiusKm', SEARCH_RADII_KM)} />,
+  date: (field) => <DateFilter {...field} />,
+  weekdays: (field) => <WeekdayPicker {...field} />,
+  from: (_field, { filters, change }) => (
+    <TimeOfDayField
+      startTime={filters.from}
+      endTime={filters.to}
+      onChange={({ startTime, endTime }) => change({ from: startTime, to: endTime })}
+    />
+  ),
+  cuisine: (field, { shown }) => (
+    <ChipGroup optional {...field} shown={shown} options={termOptions('cuisine', CUISINES)} />
+  ),
+  language: (field, { shown }) => (
+    <ChipGroup optional {...field} shown={shown} options={termOptions('language', LANGUAGES)} />
+  ),
+  minRating: (field) => <ChipGroup optional {...field} options={optionsOf('minRating', MIN_RATINGS)} />,
+  verifiedOnly: (field) => <Switch {...field} />,
+};
+
+/** The controls for the filters in `names`. `change` takes the filters that changed. */
+export function FilterFields({ names, filters, change }) {
+  // A long list is cut short among other filters, and shown whole on its own.
+  const shown = names.length > 1 ? OPTIONS_SHOWN : undefined;
+
+  return names.map((name) => {
+    const field = {
+      label: t(`search.filters.${name}`),
+      value: filters[name],
+      onChange: (value) => change({ [name]: value }),
+    };
+    return (
+      <View key={name} className="gap-2">
+        {CONTROLS[name]?.(field, { filters, change, shown }) ?? <DetailField detail={name} {...field} />}
+      </View>
+    );
+  });
+}

@@ -1,0 +1,75 @@
+import { CATEGORIES, guestProblem, readNumber } from '@cook/rules';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button, Sheet } from '../../../components';
+import { UsualRange } from '../../../components/UsualRange';
+import { t } from '../../../locales';
+import { askedFilters, changeFilters } from '../filters';
+import { FilterFields } from './FilterFields';
+
+const FOR_EVERYONE = ['weekdays', 'from', 'menuType', 'cuisine', 'language', 'minRating', 'verifiedOnly'];
+/** On its own, one of these needs several taps, and so waits for the button. */
+const TAKES_SEVERAL_TAPS = ['guestCount', 'date', 'meals', 'weekdays'];
+
+/** The ways in which the sheet opens, besides for a single filter. */
+const PARTS = {
+  all: {
+    title: () => t('search.filters.title'),
+    names: (draft) => [
+      'category',
+      'radiusKm',
+      ...askedFilters(draft),
+      ...(CATEGORIES[draft.category]?.filters ?? []),
+      ...FOR_EVERYONE,
+    ],
+  },
+  category: { title: () => t('search.filters.need'), names: (draft) => ['category', ...askedFilters(draft)] },
+  task: { title: ({ category }) => t(`search.task.${category}`), names: askedFilters },
+};
+
+/** Why the guest count does not suit the search's category, or null. A search may leave it out. */
+export const guestsProblem = ({ category, guestCount }) =>
+  readNumber(guestCount) === null ? null : guestProblem(category, guestCount);
+
+/** Edits `part` of a search: `all`, its `category`, what its `task` asks for, or one filter by name. */
+export function FilterSheet({ part, filters, place, onApply, onClose }) {
+  const [draft, setDraft] = useState(filters);
+  const layout = PARTS[part];
+  const waits = Boolean(layout) || TAKES_SEVERAL_TAPS.includes(part);
+
+  function change(changes) {
+    const next = changeFilters(draft, changes);
+    if (waits) setDraft(next);
+    else onApply(next);
+  }
+
+  const footer = (
+    <View className="flex-row items-center gap-4">
+      {part === 'all' ? (
+        <Button
+          variant="link"
+          label={t('search.filters.reset')}
+          onPress={() => setDraft(changeFilters({}, {}))}
+        />
+      ) : null}
+      <Button
+        grow
+        label={t('search.filters.show')}
+        disabled={Boolean(guestsProblem(draft))}
+        onPress={() => onApply(draft)}
+      />
+    </View>
+  );
+
+  return (
+    <Sheet
+      open
+      onClose={onClose}
+      title={layout?.title(draft) ?? t('search.filters.title')}
+      footer={waits ? footer : null}
+    >
+      <FilterFields names={[...new Set(layout?.names(draft) ?? [part])]} filters={draft} change={change} />
+      {layout && draft.category ? <UsualRange category={draft.category} place={place} /> : null}
+    </Sheet>
+  );
+}

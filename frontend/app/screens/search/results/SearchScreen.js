@@ -1,0 +1,164 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button, ChipGroup, EmptyState, IconButton, PagedList, Screen, Sheet } from '../../../components';
+import { problemText, t } from '../../../locales';
+import { goTo } from '../../../navigation/goTo';
+import { activeFilters, changeFilters, jobFromSearch, toParams } from '../filters';
+import { ProCard } from '../ProCard';
+import { recentSearches } from '../recent';
+import { RecentSearches, useRecentSearches } from '../RecentSearches';
+import { TickBar, useTicks } from '../ticks';
+import { cuisinesLike } from './cuisineWords';
+import { FilterSheet } from './FilterSheet';
+import { NoResults } from './NoResults';
+import { QuickChips } from './QuickChips';
+import { ResultsMap } from './ResultsMap';
+import { SearchBox } from './SearchBox';
+import { FiltersButton, Toolbar } from './Toolbar';
+import { useSearch } from './useSearch';
+
+function Results({ search, ticks, onMap, onChange, onEdit, onPost }) {
+  const { filters, results, problem } = search;
+  const { category, guestCount } = filters;
+
+  if (problem) {
+    const action = { label: t('search.changeGuests'), onPress: () => onEdit('guestCount') };
+    return <EmptyState icon="people" title={problemText(problem)} action={action} />;
+  }
+
+  function openProfile({ id }) {
+    search.remember();
+    goTo('ProDetail', toParams({ id, category, guestCount }));
+  }
+
+  const cuisines = [filters.cuisine, ...cuisinesLike(filters.q ?? '')];
+  const renderCard = (pro) => (
+    <ProCard
+      pro={pro}
+      category={category}
+      guestCount={guestCount}
+      cuisines={cuisines}
+      onPress={() => openProfile(pro)}
+      {...ticks.cardProps(pro.id)}
+    />
+  );
+  const empty = <NoResults query={search.query} filters={filters} onChange={onChange} onPost={onPost} />;
+
+  // With nothing to pin, the list's empty state is used, as it scrolls.
+  if (onMap && results.data?.items.length > 0) {
+    return (
+      <ResultsMap pages={results} center={search.place} radiusKm={filters.radiusKm} renderCard={renderCard} />
+    );
+  }
+  // The key takes a new search back to its top.
+  const key = JSON.stringify([search.query, search.sort]);
+  return <PagedList key={key} testID="results" query={results} renderItem={renderCard} empty={empty} />;
+}
+
+/** Its params are the filters, `sort`, and `ask` to begin with the questions of the category's task. */
+export function SearchScreen({ route, navigation }) {
+  const search = useSearch({ route, navigation });
+  const { filters } = search;
+  const ticks = useTicks(toParams(filters));
+  const recent = useRecentSearches();
+  const [onMap, setOnMap] = useState(false);
+  const [opened, setOpened] = useState(null);
+  const asking = route.params?.ask && filters.category ? 'task' : null;
+  const sheet = useIsFocused() ? (opened ?? asking) : null;
+
+  const change = (changes) => search.run(changeFilters(filters, changes));
+  const post = () => goTo('JobForm', jobFromSearch(filters));
+
+  function close(next = filters) {
+    setOpened(null);
+    search.run(next);
+  }
+
+  function apply(next) {
+    search.remember(next);
+    close(next);
+  }
+
+  const header = (
+    <View className="pt-2">
+      <View className="flex-row items-start gap-2 px-4 pb-1">
+        <SearchBox
+          value={filters.q}
+          onSearch={(q) => change({ q })}
+          onSubmit={(q) => apply(changeFilters(filters, { q }))}
+        />
+        {recent.length > 0 ? (
+          <View className="pt-0.5">
+            <IconButton
+              icon="history"
+              variant="tinted"
+              label={t('search.recent.searches')}
+              onPress={() => setOpened('recent')}
+            />
+          </View>
+        ) : null}
+        <FiltersButton
+          count={activeFilters(filters).filter((name) => name !== 'q' && name !== 'radiusKm').length}
+          onPress={() => setOpened('all')}
+        />
+      </View>
+      <QuickChips filters={filters} onEdit={setOpened} onChange={change} />
+      <Toolbar
+        sort={search.sort}
+        onMap={onMap}
+        onSort={() => setOpened('sort')}
+        onPost={post}
+        onToggleMap={() => setOnMap(!onMap)}
+      />
+    </View>
+  );
+
+  function forget() {
+    recentSearches.clear();
+    setOpened(null);
+  }
+
+  function sortBy(id) {
+    search.sortBy(id);
+    setOpened(null);
+  }
+
+  return (
+    <Screen scroll={false} header={header} footer={ticks.ids.length > 0 && <TickBar ticks={ticks} />}>
+      <Results
+        search={search}
+        ticks={ticks}
+        onMap={onMap}
+        onChange={change}
+        onEdit={setOpened}
+        onPost={post}
+      />
+
+      <Sheet open={sheet === 'sort'} title={t('search.sort')} onClose={() => close()}>
+        <ChipGroup
+          halves
+          name={t('search.sort')}
+          options={search.sorts.map((value) => ({ value, label: t(`search.sorts.${value}`) }))}
+          value={search.sort}
+          onChange={sortBy}
+        />
+      </Sheet>
+      <Sheet open={sheet === 'recent'} title={t('search.recent.searches')} onClose={() => close()}>
+        <View className="-mx-3.5">
+          <RecentSearches searches={recent} onRun={apply} />
+        </View>
+        <Button variant="link" label={t('search.recent.clearSearches')} onPress={forget} />
+      </Sheet>
+      {sheet && sheet !== 'sort' && sheet !== 'recent' ? (
+        <FilterSheet
+          part={sheet}
+          filters={filters}
+          place={search.place}
+          onApply={apply}
+          onClose={() => close()}
+        />
+      ) : null}
+    </Screen>
+  );
+}

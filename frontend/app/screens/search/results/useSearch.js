@@ -1,0 +1,44 @@
+import { SEARCH_SORTS } from '@cook/rules';
+import { useMe, usePagedQuery } from '../../../api';
+import { activeFilters, readFilters, toParams } from '../filters';
+import { recentSearches } from '../recent';
+import { searchText } from './cuisineWords';
+import { guestsProblem } from './FilterSheet';
+
+const LONG_LIST = { pages: 2, freshMs: 5 * 60_000 };
+
+// Refreshing asks for every loaded page again, so a long list is left alone while its profiles are opened.
+const freshFor = ({ state }) => (state.data?.pages.length > LONG_LIST.pages ? LONG_LIST.freshMs : 0);
+
+/** The search that the screen's params describe, its results, and the ways to change it. */
+export function useSearch({ route, navigation }) {
+  const { location: place } = useMe();
+  const filters = readFilters(route.params);
+  const problem = guestsProblem(filters);
+
+  // Across categories, rates are in different units and have no order.
+  const sorts = SEARCH_SORTS.filter((id) => id !== 'rate' || filters.category);
+  const sort = sorts.find((id) => id === route.params?.sort) ?? sorts[0];
+
+  const query = { ...filters, q: searchText(filters.q), lat: place.lat, lng: place.lng };
+  const results = usePagedQuery('/search', { ...query, sort }, { enabled: !problem, staleTime: freshFor });
+
+  /** Keeps a search that has more to it than a radius. */
+  function remember(search = filters) {
+    const tidy = readFilters(search);
+    if (activeFilters(tidy).length > 1) recentSearches.add(JSON.stringify(toParams(tidy)));
+  }
+
+  return {
+    place,
+    filters,
+    problem,
+    query,
+    results,
+    sort,
+    sorts,
+    remember,
+    run: (search) => navigation.replaceParams(toParams({ ...search, sort: route.params?.sort })),
+    sortBy: (id) => navigation.setParams({ sort: id }),
+  };
+}
