@@ -17,7 +17,10 @@ const given = (params) => Object.fromEntries(Object.entries(params).filter(([, v
 function Ending({ hire, role, person }) {
   const { status, completedAt, endedBy, endReason, review } = hire;
   const canceller = endedBy === role ? 'hires.cancelledByYou' : 'hires.cancelledBy';
-  const ending = status === 'completed' ? t('hires.completedOn', { date: formatDate(completedAt) }) : t(canceller, { name: nameOf(person) });
+  const ending =
+    status === 'completed'
+      ? t('hires.completedOn', { date: formatDate(completedAt) })
+      : t(canceller, { name: nameOf(person) });
 
   return (
     <View className="gap-1">
@@ -75,7 +78,13 @@ function ActiveMoves({ hire, role, name }) {
         ask={question('hires.complete', { name })}
         onDone={({ id, canReview }) => canReview && goTo('Review', { id })}
       />
-      {role === 'pro' && hire.jobId ? <Button variant="link" label={t('jobs.applications.seeJob')} onPress={() => goTo('JobDetail', { id: hire.jobId })} /> : null}
+      {role === 'pro' && hire.jobId ? (
+        <Button
+          variant="link"
+          label={t('jobs.applications.seeJob')}
+          onPress={() => goTo('JobDetail', { id: hire.jobId })}
+        />
+      ) : null}
     </Actions>
   );
 }
@@ -84,16 +93,41 @@ function ActiveMoves({ hire, role, name }) {
 function NextSteps({ hire }) {
   const { id, proId, jobId, job, category, guestCount, rate, rateUnit } = hire;
   const reopens = hire.status === 'cancelled' && job && canReopen({ ...job, startDate: hire.startDate });
-  const sameJob = jobId ? { copyOf: jobId } : given({ category, guestCount, budget: rate, budgetUnit: rateUnit });
+  const sameJob = jobId
+    ? { copyOf: jobId }
+    : given({ category, guestCount, budget: rate, budgetUnit: rateUnit });
 
   return (
     <>
-      {hire.canReview ? <Button size="small" icon="star" label={t('hires.review.write')} onPress={() => goTo('Review', { id })} /> : null}
-      {reopens ? <MoveButton kind="job" move="reopen" item={{ ...job, id: jobId }} label={t('hires.reopen')} done={t('jobs.reopen.done')} /> : null}
+      {hire.canReview ? (
+        <Button
+          size="small"
+          icon="star"
+          label={t('hires.review.write')}
+          onPress={() => goTo('Review', { id })}
+        />
+      ) : null}
+      {reopens ? (
+        <MoveButton
+          kind="job"
+          move="reopen"
+          item={{ ...job, id: jobId }}
+          label={t('hires.reopen')}
+          done={t('jobs.reopen.done')}
+        />
+      ) : null}
       <View className="-my-2 flex-row flex-wrap gap-x-3">
-        {proId ? <Button variant="link" label={t('hires.again')} onPress={() => goTo('Offer', given({ proId, category, guestCount, rate, rateUnit }))} /> : null}
+        {proId ? (
+          <Button
+            variant="link"
+            label={t('hires.again')}
+            onPress={() => goTo('Offer', given({ proId, category, guestCount, rate, rateUnit }))}
+          />
+        ) : null}
         <Button variant="link" label={t('jobs.postAgain')} onPress={() => goTo('JobForm', sameJob)} />
-        {hire.review ? <Button variant="link" label={t('hires.review.yours')} onPress={() => goTo('Review', { id })} /> : null}
+        {hire.review ? (
+          <Button variant="link" label={t('hires.review.yours')} onPress={() => goTo('Review', { id })} />
+        ) : null}
       </View>
     </>
   );

@@ -26,7 +26,9 @@ export function HiresScreen() {
     <Screen title={t('hires.title')} scroll={false}>
       <PagedList
         query={hires}
-        header={offers.length > 0 && offers.map((offer) => <OfferCard key={offer.id} offer={offer} role={role} />)}
+        header={
+          offers.length > 0 && offers.map((offer) => <OfferCard key={offer.id} offer={offer} role={role} />)
+        }
         renderItem={(hire) => <HireCard key={hire.id} hire={hire} role={role} />}
         empty={offers.length > 0 ? null : empty}
       />

@@ -18,7 +18,12 @@ export function OfferCard({ offer, role }) {
   });
 
   return (
-    <Card testID="offer-card" variant="result" title={name} aside={<StatusPill tone="amber" label={t(`hires.offer.pill.${role}`)} />}>
+    <Card
+      testID="offer-card"
+      variant="result"
+      title={name}
+      aside={<StatusPill tone="amber" label={t(`hires.offer.pill.${role}`)} />}
+    >
       <Terms deal={offer} person={person} />
       {offer.note ? <Text>{offer.note}</Text> : null}
       <Actions>

@@ -1,6 +1,27 @@
-import { CATEGORY_IDS, field, guestProblem, isEvent, LIMITS, offerInput, rateFor, readNumber } from '@cook/rules';
+import {
+  CATEGORY_IDS,
+  field,
+  guestProblem,
+  isEvent,
+  LIMITS,
+  offerInput,
+  rateFor,
+  readNumber,
+} from '@cook/rules';
 import { api, useApiQuery, useMe } from '../../api';
-import { Button, Card, ChipGroup, DetailField, GuestsField, needsSwitch, Notice, Screen, Text, TextArea, toast } from '../../components';
+import {
+  Button,
+  Card,
+  ChipGroup,
+  DetailField,
+  GuestsField,
+  needsSwitch,
+  Notice,
+  Screen,
+  Text,
+  TextArea,
+  toast,
+} from '../../components';
 import { useAppForm, useLeaveGuard } from '../../forms';
 import { t, termOptions } from '../../locales';
 import { formatRate } from '../../locales/format';
@@ -50,15 +71,33 @@ function OfferForm({ pro, params, onSent }) {
   return (
     <Screen
       title={t('hires.offer.title')}
-      footer={<Button label={t('hires.offer.send')} disabled={Boolean(why) || needsSwitch(category, guestCount)} busy={form.busy} onPress={form.submit} />}
+      footer={
+        <Button
+          label={t('hires.offer.send')}
+          disabled={Boolean(why) || needsSwitch(category, guestCount)}
+          busy={form.busy}
+          onPress={form.submit}
+        />
+      }
     >
       <Text>{t('hires.offer.about', { name: pro.name })}</Text>
       <Card icon="briefcase" title={t('hires.offer.work')}>
-        <ChipGroup name={t('hires.offer.work')} options={termOptions('category', categories)} {...form.field('category')} />
-        <GuestsField category={category} onSwitch={(next) => form.set('category', next)} {...form.field('guestCount')} />
+        <ChipGroup
+          name={t('hires.offer.work')}
+          options={termOptions('category', categories)}
+          {...form.field('category')}
+        />
+        <GuestsField
+          category={category}
+          onSwitch={(next) => form.set('category', next)}
+          {...form.field('guestCount')}
+        />
         {isEvent(category) ? <DetailField detail="menuType" {...form.field('menuType')} /> : null}
         {why ? <Notice text={why} /> : null}
-        <ComingDateField label={t(isEvent(category) ? 'jobs.when.date' : 'jobs.when.starts')} {...form.field('startDate')} />
+        <ComingDateField
+          label={t(isEvent(category) ? 'jobs.when.date' : 'jobs.when.starts')}
+          {...form.field('startDate')}
+        />
       </Card>
       <Card icon="tag" title={t('jobs.form.pay')}>
         <AmountField
@@ -70,7 +109,12 @@ function OfferForm({ pro, params, onSent }) {
           amount={form.field('rate')}
           unit={form.field('rateUnit')}
         />
-        <TextArea label={t('jobs.detail.note')} placeholder={t('hires.offer.noteExample')} limit={LIMITS.note} {...form.field('note')} />
+        <TextArea
+          label={t('jobs.detail.note')}
+          placeholder={t('hires.offer.noteExample')}
+          limit={LIMITS.note}
+          {...form.field('note')}
+        />
       </Card>
     </Screen>
   );

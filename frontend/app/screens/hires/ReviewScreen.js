@@ -1,6 +1,18 @@
 import { canEditReview, daysAfter, LIMITS, REVIEW_EDIT_DAYS, reviewInput } from '@cook/rules';
 import { api, useApiQuery } from '../../api';
-import { Button, Card, confirm, EmptyState, Notice, Screen, Stars, StarsInput, Text, TextArea, toast } from '../../components';
+import {
+  Button,
+  Card,
+  confirm,
+  EmptyState,
+  Notice,
+  Screen,
+  Stars,
+  StarsInput,
+  Text,
+  TextArea,
+  toast,
+} from '../../components';
 import { useAction, useAppForm, useLeaveGuard } from '../../forms';
 import { t } from '../../locales';
 import { formatDate } from '../../locales/format';
@@ -11,7 +23,8 @@ import { Terms } from './Terms';
 
 const pathOf = (hire) => `/hires/${hire.id}/review`;
 
-const isWritable = ({ canReview, review, pro }) => canReview || Boolean(review && !pro.former && canEditReview(review, Date.now()));
+const isWritable = ({ canReview, review, pro }) =>
+  canReview || Boolean(review && !pro.former && canEditReview(review, Date.now()));
 
 function whyNoReview({ status, pro }) {
   if (pro.former) return t('hires.former');
@@ -30,7 +43,14 @@ function DeleteButton({ deleting }) {
   async function press() {
     if (await confirm(question('hires.review.delete', {}, { danger: true }))) deleting.mutate();
   }
-  return <Button variant="dangerLink" label={t('hires.review.delete.action')} busy={deleting.isPending} onPress={press} />;
+  return (
+    <Button
+      variant="dangerLink"
+      label={t('hires.review.delete.action')}
+      busy={deleting.isPending}
+      onPress={press}
+    />
+  );
 }
 
 function ReviewForm({ hire, deleting, onDone }) {
@@ -48,16 +68,37 @@ function ReviewForm({ hire, deleting, onDone }) {
 
   const { stars } = form.values;
   const editNote = review
-    ? t('hires.review.editUntil', { date: formatDate(daysAfter(review.createdAt, REVIEW_EDIT_DAYS).toISOString()) })
+    ? t('hires.review.editUntil', {
+        date: formatDate(daysAfter(review.createdAt, REVIEW_EDIT_DAYS).toISOString()),
+      })
     : t('hires.review.editFor', { days: REVIEW_EDIT_DAYS });
 
   return (
-    <Screen title={t('hires.review.title')} footer={<Button label={t(review ? 'common.save' : 'hires.review.send')} busy={form.busy} onPress={form.submit} />}>
+    <Screen
+      title={t('hires.review.title')}
+      footer={
+        <Button
+          label={t(review ? 'common.save' : 'hires.review.send')}
+          busy={form.busy}
+          onPress={form.submit}
+        />
+      }
+    >
       <Subject hire={hire} />
       <Card>
         <StarsInput label={t('hires.review.stars')} {...form.field('stars')} />
-        {stars ? <Text variant="label" center>{t(`hires.review.meaning.${stars}`)}</Text> : null}
-        <TextArea label={t('hires.review.text')} placeholder={t('hires.review.example')} hint={editNote} limit={LIMITS.review} {...form.field('text')} />
+        {stars ? (
+          <Text variant="label" center>
+            {t(`hires.review.meaning.${stars}`)}
+          </Text>
+        ) : null}
+        <TextArea
+          label={t('hires.review.text')}
+          placeholder={t('hires.review.example')}
+          hint={editNote}
+          limit={LIMITS.review}
+          {...form.field('text')}
+        />
       </Card>
       {review ? <DeleteButton deleting={deleting} /> : null}
     </Screen>
@@ -83,7 +124,9 @@ function Review({ hire, onDone }) {
             <Stars value={review.stars} />
             {review.text ? <Text>{review.text}</Text> : null}
           </Card>
-          <Notice text={hire.pro.former ? t('hires.former') : t('errors.review_locked', { days: REVIEW_EDIT_DAYS })} />
+          <Notice
+            text={hire.pro.former ? t('hires.former') : t('errors.review_locked', { days: REVIEW_EDIT_DAYS })}
+          />
           <DeleteButton deleting={deleting} />
         </>
       ) : (

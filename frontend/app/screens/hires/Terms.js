@@ -16,7 +16,12 @@ export function Terms({ deal, person }) {
       <View className="flex-1 gap-0.5">
         <Text variant="label">{job?.title ?? formatWork(deal)}</Text>
         <Text variant="small">
-          {joinFacts(job && formatWork(deal), menuType && term('menu', menuType), t('jobs.startsOn', { date: formatDate(deal.startDate) }), job?.locality)}
+          {joinFacts(
+            job && formatWork(deal),
+            menuType && term('menu', menuType),
+            t('jobs.startsOn', { date: formatDate(deal.startDate) }),
+            job?.locality,
+          )}
         </Text>
         {rate ? <Text>{formatRate(rate, rateUnit)}</Text> : null}
       </View>

@@ -6,8 +6,12 @@ import { formatGuests, formatMoney, formatRate } from '../../locales/format';
 
 /** "For 120 guests, about ₹66,000", when the rate is by the plate. */
 export function estimateText(amount, unit, guests) {
-  const total = [amount, guests].every((number) => Number.isInteger(number) && number > 0) && eventEstimate({ amount, unit }, guests);
-  return total ? t('jobs.amount.estimate', { guests: formatGuests(guests), total: formatMoney(total) }) : null;
+  const total =
+    [amount, guests].every((number) => Number.isInteger(number) && number > 0) &&
+    eventEstimate({ amount, unit }, guests);
+  return total
+    ? t('jobs.amount.estimate', { guests: formatGuests(guests), total: formatMoney(total) })
+    : null;
 }
 
 /**
@@ -41,7 +45,12 @@ export function AmountField({ label, hint, category, guestCount, place, amount, 
         hint={hint}
       />
       {units.length > 1 ? (
-        <ChipGroup name={t('jobs.amount.unit')} options={termOptions('unit', units)} value={shownUnit} onChange={(next) => change(shownAmount, next)} />
+        <ChipGroup
+          name={t('jobs.amount.unit')}
+          options={termOptions('unit', units)}
+          value={shownUnit}
+          onChange={(next) => change(shownAmount, next)}
+        />
       ) : null}
       {setAside ? (
         <Notice

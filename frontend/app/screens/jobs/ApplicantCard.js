@@ -13,16 +13,29 @@ function Decisions({ job, applicant }) {
   const { hire, busy } = useHireApplicant(job);
   const { status, pro } = applicant;
   const { name } = pro;
-  const labels = (move) => ({ label: t(`jobs.applicants.${move}`), name: `${t(`jobs.applicants.${move}`)}: ${name}` });
+  const labels = (move) => ({
+    label: t(`jobs.applicants.${move}`),
+    name: `${t(`jobs.applicants.${move}`)}: ${name}`,
+  });
   const application = { kind: 'application', item: applicant };
 
   return (
     <Actions>
-      <MoveButton {...application} move="decline" variant="link" ask={question('jobs.decline', { name }, { danger: true })} {...labels('decline')} />
+      <MoveButton
+        {...application}
+        move="decline"
+        variant="link"
+        ask={question('jobs.decline', { name }, { danger: true })}
+        {...labels('decline')}
+      />
       <MoveButton {...application} move="shortlist" variant="secondary" grow {...labels('shortlist')} />
       {canMove('application', 'shortlist', status, 'hirer') ? null : <ChatButton person={pro} grow />}
-      {canMove('application', 'hire', status, 'hirer') ? <Button size="small" grow busy={busy} onPress={() => hire(applicant)} {...labels('hire')} /> : null}
-      {status === 'hired' ? <Button size="small" grow label={t('jobs.seeHire')} onPress={() => goTo('Hires')} /> : null}
+      {canMove('application', 'hire', status, 'hirer') ? (
+        <Button size="small" grow busy={busy} onPress={() => hire(applicant)} {...labels('hire')} />
+      ) : null}
+      {status === 'hired' ? (
+        <Button size="small" grow label={t('jobs.seeHire')} onPress={() => goTo('Hires')} />
+      ) : null}
     </Actions>
   );
 }
@@ -54,7 +67,14 @@ export function ApplicantCard({ job, applicant, tick }) {
               </TagRow>
               {note ? <Text>{note}</Text> : null}
             </View>
-            {isNew ? <IconButton variant="tinted" icon="comment" label={t('jobs.chatWith', { name: pro.name })} onPress={() => goTo('Conversation', { userId: pro.id })} /> : null}
+            {isNew ? (
+              <IconButton
+                variant="tinted"
+                icon="comment"
+                label={t('jobs.chatWith', { name: pro.name })}
+                onPress={() => goTo('Conversation', { userId: pro.id })}
+              />
+            ) : null}
           </View>
           <Decisions job={job} applicant={applicant} />
         </>

@@ -18,15 +18,29 @@ function Applicants({ job, query }) {
   const tickFor = (applicant) => (comparable.includes(applicant) ? ticks.cardProps(applicant.proId) : null);
 
   // Only a whole list tells who has not applied.
-  const suggestions = isOpen && query.data && !query.hasNextPage && { ListFooterComponent: <SuggestedInvites job={job} applicants={applicants} /> };
+  const suggestions = isOpen &&
+    query.data &&
+    !query.hasNextPage && { ListFooterComponent: <SuggestedInvites job={job} applicants={applicants} /> };
 
   return (
-    <Screen title={t('jobs.applicants.title')} footer={comparable.length > 0 && ticks.ids.length > 0 && <TickBar ticks={ticks} />} scroll={false}>
+    <Screen
+      title={t('jobs.applicants.title')}
+      footer={comparable.length > 0 && ticks.ids.length > 0 && <TickBar ticks={ticks} />}
+      scroll={false}
+    >
       <PagedList
         query={query}
         header={<OwnJobCard job={job} />}
-        renderItem={(applicant) => <ApplicantCard key={applicant.id} job={job} applicant={applicant} tick={tickFor(applicant)} />}
-        empty={<EmptyState icon="people" title={t(isOpen ? 'jobs.applicants.noneYet' : 'jobs.applicants.none')} message={isOpen ? t('jobs.applicants.noneYetHint') : undefined} />}
+        renderItem={(applicant) => (
+          <ApplicantCard key={applicant.id} job={job} applicant={applicant} tick={tickFor(applicant)} />
+        )}
+        empty={
+          <EmptyState
+            icon="people"
+            title={t(isOpen ? 'jobs.applicants.noneYet' : 'jobs.applicants.none')}
+            message={isOpen ? t('jobs.applicants.noneYetHint') : undefined}
+          />
+        }
         {...suggestions}
       />
     </Screen>

@@ -13,17 +13,38 @@ import { Actions, ChatButton, HiresButton, nameOf, Status } from './parts';
 function OwnApplication({ application }) {
   const { job, status, endReason, quotedRate, quotedUnit } = application;
   return (
-    <Card testID="application-card" variant="result" title={job?.title ?? term('category', application.category)} aside={<Status onBand status={status} />}>
+    <Card
+      testID="application-card"
+      variant="result"
+      title={job?.title ?? term('category', application.category)}
+      aside={<Status onBand status={status} />}
+    >
       <View className="gap-0.5">
         <Text variant="label">{outcomeOf(application)}</Text>
-        <Text variant="small">{job ? joinFacts(nameOf(job.hirer), job.locality, formatWhen(job)) : t('jobs.applications.jobGone')}</Text>
-        {quotedRate ? <Text variant="small">{t('jobs.applications.quoted', { rate: formatRate(quotedRate, quotedUnit) })}</Text> : null}
+        <Text variant="small">
+          {job ? joinFacts(nameOf(job.hirer), job.locality, formatWhen(job)) : t('jobs.applications.jobGone')}
+        </Text>
+        {quotedRate ? (
+          <Text variant="small">
+            {t('jobs.applications.quoted', { rate: formatRate(quotedRate, quotedUnit) })}
+          </Text>
+        ) : null}
       </View>
       <Actions>
         <WithdrawButton application={application} variant="link" />
         {job && !endReason ? <ChatButton person={job.hirer} grow /> : null}
-        {job ? <Button variant="secondary" size="small" grow label={t('jobs.applications.seeJob')} onPress={() => goTo('JobDetail', { id: job.id })} /> : null}
-        {status === 'hired' ? <Button size="small" grow label={t('jobs.seeHire')} onPress={() => goTo('Hires')} /> : null}
+        {job ? (
+          <Button
+            variant="secondary"
+            size="small"
+            grow
+            label={t('jobs.applications.seeJob')}
+            onPress={() => goTo('JobDetail', { id: job.id })}
+          />
+        ) : null}
+        {status === 'hired' ? (
+          <Button size="small" grow label={t('jobs.seeHire')} onPress={() => goTo('Hires')} />
+        ) : null}
       </Actions>
     </Card>
   );
@@ -39,7 +60,14 @@ export function ApplicationsScreen() {
         query={applications}
         header={offers.length > 0 && <OffersNotice count={offers.length} />}
         renderItem={(application) => <OwnApplication key={application.id} application={application} />}
-        empty={<EmptyState icon="paper-airplane" title={t('jobs.applications.empty')} message={t('jobs.applications.emptyHint')} action={{ label: t('jobs.applications.find'), onPress: () => goTo('Board') }} />}
+        empty={
+          <EmptyState
+            icon="paper-airplane"
+            title={t('jobs.applications.empty')}
+            message={t('jobs.applications.emptyHint')}
+            action={{ label: t('jobs.applications.find'), onPress: () => goTo('Board') }}
+          />
+        }
       />
     </Screen>
   );

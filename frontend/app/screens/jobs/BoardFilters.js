@@ -21,20 +21,59 @@ export function BoardFilters({ profile, filters, onChange }) {
 
   return (
     <>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} className="grow-0" contentContainerClassName="gap-1.5 px-4 pb-1">
-        <Chip selected icon="location" label={t('jobs.board.within', { distance: radiusKm })} onPress={show} />
-        <Chip selected={Boolean(date)} icon="calendar" label={date ? formatDate(date) : t('jobs.board.anyDate')} onPress={show} />
-        <Chip selected={Boolean(category)} icon="briefcase" label={category ? term('category', category) : t('jobs.board.anyWork')} onPress={show} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="grow-0"
+        contentContainerClassName="gap-1.5 px-4 pb-1"
+      >
+        <Chip
+          selected
+          icon="location"
+          label={t('jobs.board.within', { distance: radiusKm })}
+          onPress={show}
+        />
+        <Chip
+          selected={Boolean(date)}
+          icon="calendar"
+          label={date ? formatDate(date) : t('jobs.board.anyDate')}
+          onPress={show}
+        />
+        <Chip
+          selected={Boolean(category)}
+          icon="briefcase"
+          label={category ? term('category', category) : t('jobs.board.anyWork')}
+          onPress={show}
+        />
       </ScrollView>
-      <Sheet open={open} onClose={close} title={t('jobs.board.filters')} footer={<Button label={t('jobs.board.show')} onPress={close} />}>
-        <ChipGroup label={t('jobs.board.distance')} options={radii.map((value) => ({ value, label: kmLabel(value) }))} value={radiusKm} onChange={set('radiusKm')} />
+      <Sheet
+        open={open}
+        onClose={close}
+        title={t('jobs.board.filters')}
+        footer={<Button label={t('jobs.board.show')} onPress={close} />}
+      >
+        <ChipGroup
+          label={t('jobs.board.distance')}
+          options={radii.map((value) => ({ value, label: kmLabel(value) }))}
+          value={radiusKm}
+          onChange={set('radiusKm')}
+        />
         <ChipGroup
           label={t('jobs.board.work')}
-          options={[{ value: null, label: t('jobs.board.anyWork') }, ...termOptions('category', profile.categories)]}
+          options={[
+            { value: null, label: t('jobs.board.anyWork') },
+            ...termOptions('category', profile.categories),
+          ]}
           value={category ?? null}
           onChange={set('category')}
         />
-        <ComingDateField optional label={t('jobs.when.date')} placeholder={t('jobs.board.anyDate')} value={date} onChange={set('date')} />
+        <ComingDateField
+          optional
+          label={t('jobs.when.date')}
+          placeholder={t('jobs.board.anyDate')}
+          value={date}
+          onChange={set('date')}
+        />
       </Sheet>
     </>
   );

@@ -19,7 +19,11 @@ function BoardJob({ job }) {
     <JobCard
       job={job}
       where={joinFacts(hirer.businessName, job.locality)}
-      aside={<Text variant="small" tone="text">{formatDistance(job.distanceKm)}</Text>}
+      aside={
+        <Text variant="small" tone="text">
+          {formatDistance(job.distanceKm)}
+        </Text>
+      }
       onPress={() => openJob(job)}
     >
       {application || menuType || job.overlapShare > 0 ? (
@@ -37,7 +41,13 @@ function Invitations({ jobs }) {
   return (
     <Card flush icon="mail" title={t('jobs.board.invited')}>
       {jobs.map((job, index) => (
-        <Row key={job.id} divider={index > 0} title={job.title} subtitle={joinFacts(nameOf(job.hirer), formatWhen(job), formatDistance(job.distanceKm))} onPress={() => openJob(job)} />
+        <Row
+          key={job.id}
+          divider={index > 0}
+          title={job.title}
+          subtitle={joinFacts(nameOf(job.hirer), formatWhen(job), formatDistance(job.distanceKm))}
+          onPress={() => openJob(job)}
+        />
       ))}
     </Card>
   );
@@ -77,7 +87,14 @@ export function BoardScreen() {
         query={jobs}
         header={waiting}
         renderItem={(job) => <BoardJob job={job} />}
-        empty={<EmptyState icon="search" title={t('jobs.board.empty')} message={t('jobs.board.emptyHint')} action={way && { label: way.label, onPress: () => setFilters(way.filters) }} />}
+        empty={
+          <EmptyState
+            icon="search"
+            title={t('jobs.board.empty')}
+            message={t('jobs.board.emptyHint')}
+            action={way && { label: way.label, onPress: () => setFilters(way.filters) }}
+          />
+        }
       />
     </Screen>
   );

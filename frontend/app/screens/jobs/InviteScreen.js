@@ -14,8 +14,18 @@ function Invite({ pro, jobs, wanted, onDone }) {
 
   const footer = (
     <>
-      <Button variant={jobs.data?.items.length ? 'secondary' : 'primary'} icon="plus" label={t('jobs.invite.postOne')} onPress={() => goTo('JobForm', { category, inviteId: proId })} />
-      <Button variant="secondary" icon="paper-airplane" label={t('hires.offer.make')} onPress={() => goTo('Offer', { proId, category })} />
+      <Button
+        variant={jobs.data?.items.length ? 'secondary' : 'primary'}
+        icon="plus"
+        label={t('jobs.invite.postOne')}
+        onPress={() => goTo('JobForm', { category, inviteId: proId })}
+      />
+      <Button
+        variant="secondary"
+        icon="paper-airplane"
+        label={t('hires.offer.make')}
+        onPress={() => goTo('Offer', { proId, category })}
+      />
     </>
   );
 
@@ -34,7 +44,13 @@ function Invite({ pro, jobs, wanted, onDone }) {
         query={jobs}
         header={jobs.data?.items.length ? <Text>{t('jobs.invite.pick', { name })}</Text> : null}
         renderItem={renderJob}
-        empty={<EmptyState icon="briefcase" title={t('jobs.invite.noJobs')} message={t('jobs.invite.noJobsHint', { name })} />}
+        empty={
+          <EmptyState
+            icon="briefcase"
+            title={t('jobs.invite.noJobs')}
+            message={t('jobs.invite.noJobsHint', { name })}
+          />
+        }
       />
     </Screen>
   );
@@ -45,7 +61,14 @@ export function InviteScreen({ route, navigation }) {
   const jobs = useMyJobs();
   return (
     <LoadedScreen title={t('jobs.invite.title')} query={useApiQuery(`/pros/${proId}`)}>
-      {(pro) => <Invite pro={pro} jobs={jobs} wanted={category} onDone={() => navigation.isFocused() && navigation.goBack()} />}
+      {(pro) => (
+        <Invite
+          pro={pro}
+          jobs={jobs}
+          wanted={category}
+          onDone={() => navigation.isFocused() && navigation.goBack()}
+        />
+      )}
     </LoadedScreen>
   );
 }

@@ -19,7 +19,9 @@ const OUTCOME_TONES = { applied: 'blue', shortlisted: 'blue', hired: 'green' };
 
 /** Opens the phone's own maps app. */
 const showTheWay = ({ lat, lng }) =>
-  Linking.openURL(Platform.OS === 'ios' ? `maps://?daddr=${lat},${lng}` : `geo:${lat},${lng}?q=${lat},${lng}`).catch(showFailure);
+  Linking.openURL(
+    Platform.OS === 'ios' ? `maps://?daddr=${lat},${lng}` : `geo:${lat},${lng}?q=${lat},${lng}`,
+  ).catch(showFailure);
 
 function Standing({ job }) {
   const { application, misfit, invited, hirer } = job;
@@ -30,9 +32,14 @@ function Standing({ job }) {
       {application ? <Notice tone={OUTCOME_TONES[application.status]} text={outcomeOf(application)} /> : null}
       {!application && !isOpen ? <Notice text={t('errors.job_not_open')} /> : null}
       {mayTry && misfit ? (
-        <Notice text={misfitText('pro', job, misfit)} otherAction={{ label: t('jobs.detail.editProfile'), onPress: () => goTo('EditProfile') }} />
+        <Notice
+          text={misfitText('pro', job, misfit)}
+          otherAction={{ label: t('jobs.detail.editProfile'), onPress: () => goTo('ProfileEditor') }}
+        />
       ) : null}
-      {mayTry && invited && !misfit ? <Notice tone="blue" icon="mail" text={t('jobs.detail.invited', { name: nameOf(hirer) })} /> : null}
+      {mayTry && invited && !misfit ? (
+        <Notice tone="blue" icon="mail" text={t('jobs.detail.invited', { name: nameOf(hirer) })} />
+      ) : null}
     </>
   );
 }
@@ -45,14 +52,27 @@ function Summary({ job }) {
         <Avatar size="small" name={nameOf(hirer)} url={hirer.avatarUrl} />
         <View className="flex-1">
           <Text variant="label">{nameOf(hirer)}</Text>
-          <Text variant="small">{joinFacts(hirer.businessName && hirer.name, t('jobs.detail.posted', { when: formatRecent(job.createdAt) }))}</Text>
+          <Text variant="small">
+            {joinFacts(
+              hirer.businessName && hirer.name,
+              t('jobs.detail.posted', { when: formatRecent(job.createdAt) }),
+            )}
+          </Text>
         </View>
       </View>
       <JobFacts job={job} />
       <TagRow>
         <ScheduleTag reader="pro" share={job.overlapShare} />
       </TagRow>
-      {job.application?.status === 'hired' ? <Button variant="secondary" size="small" icon="location" label={t('jobs.detail.directions')} onPress={() => showTheWay(job)} /> : null}
+      {job.application?.status === 'hired' ? (
+        <Button
+          variant="secondary"
+          size="small"
+          icon="location"
+          label={t('jobs.detail.directions')}
+          onPress={() => showTheWay(job)}
+        />
+      ) : null}
     </Card>
   );
 }
@@ -73,16 +93,33 @@ function JobDetail({ job }) {
   const footer = (mayChat || mayApply) && (
     <Actions>
       {mayChat ? <ChatButton person={hirer} size="large" grow={!mayApply} /> : null}
-      {application ? <WithdrawButton application={application} variant="secondary" size="large" grow /> : null}
-      {application?.status === 'hired' ? <Button grow label={t('jobs.seeHire')} onPress={() => goTo('Hires')} /> : null}
-      {mayApply ? <Button grow label={t(application ? 'jobs.detail.applyAgain' : 'jobs.detail.apply')} busy={form.busy} onPress={form.submit} /> : null}
+      {application ? (
+        <WithdrawButton application={application} variant="secondary" size="large" grow />
+      ) : null}
+      {application?.status === 'hired' ? (
+        <Button grow label={t('jobs.seeHire')} onPress={() => goTo('Hires')} />
+      ) : null}
+      {mayApply ? (
+        <Button
+          grow
+          label={t(application ? 'jobs.detail.applyAgain' : 'jobs.detail.apply')}
+          busy={form.busy}
+          onPress={form.submit}
+        />
+      ) : null}
     </Actions>
   );
 
   return (
     <Screen
       title={t('jobs.detail.title')}
-      actions={<IconButton icon="report" label={t('jobs.detail.report')} onPress={() => goTo('Report', { kind: 'job', id, userId: hirer.id })} />}
+      actions={
+        <IconButton
+          icon="report"
+          label={t('jobs.detail.report')}
+          onPress={() => goTo('Report', { kind: 'job', id, userId: hirer.id })}
+        />
+      }
       footer={footer}
     >
       <Standing job={job} />
@@ -94,8 +131,20 @@ function JobDetail({ job }) {
       ) : null}
       {mayApply ? (
         <Card icon="pencil" title={t('jobs.detail.yours')}>
-          <AmountField label={t('jobs.detail.quote')} category={job.category} guestCount={job.guestCount} place={job} amount={form.field('quotedRate')} unit={form.field('quotedUnit')} />
-          <TextArea label={t('jobs.detail.note')} placeholder={t('jobs.detail.noteExample')} limit={LIMITS.note} {...form.field('note')} />
+          <AmountField
+            label={t('jobs.detail.quote')}
+            category={job.category}
+            guestCount={job.guestCount}
+            place={job}
+            amount={form.field('quotedRate')}
+            unit={form.field('quotedUnit')}
+          />
+          <TextArea
+            label={t('jobs.detail.note')}
+            placeholder={t('jobs.detail.noteExample')}
+            limit={LIMITS.note}
+            {...form.field('note')}
+          />
         </Card>
       ) : null}
     </Screen>

@@ -13,9 +13,17 @@ export function JobFacts({ job }) {
   return (
     <View className="gap-1.5">
       <Fact icon="briefcase">{formatWork(job)}</Fact>
-      <Fact icon="calendar">{joinFacts(formatWhen(job), job.recurring && t('jobs.startsOn', { date: formatDate(job.startDate) }))}</Fact>
-      <Fact icon="location">{joinFacts(job.locality, distanceKm !== undefined && formatDistance(distanceKm))}</Fact>
-      <Fact icon="tag">{budget ? joinFacts(formatRate(budget, budgetUnit), estimateText(budget, budgetUnit, job.guestCount)) : t('jobs.noBudget')}</Fact>
+      <Fact icon="calendar">
+        {joinFacts(formatWhen(job), job.recurring && t('jobs.startsOn', { date: formatDate(job.startDate) }))}
+      </Fact>
+      <Fact icon="location">
+        {joinFacts(job.locality, distanceKm !== undefined && formatDistance(distanceKm))}
+      </Fact>
+      <Fact icon="tag">
+        {budget
+          ? joinFacts(formatRate(budget, budgetUnit), estimateText(budget, budgetUnit, job.guestCount))
+          : t('jobs.noBudget')}
+      </Fact>
     </View>
   );
 }
@@ -23,7 +31,12 @@ export function JobFacts({ job }) {
 /** The details that the hirer filled in, each as `[label, text]`. */
 export function detailsOf(job) {
   const texts = {
-    ...Object.fromEntries([...CATEGORIES[job.category].jobDetails, 'menuType'].map((detail) => [detail, detailText(detail, job[detail])])),
+    ...Object.fromEntries(
+      [...CATEGORIES[job.category].jobDetails, 'menuType'].map((detail) => [
+        detail,
+        detailText(detail, job[detail]),
+      ]),
+    ),
     cuisines: job.cuisines.map((cuisine) => term('cuisine', cuisine)).join(', '),
   };
   return Object.entries(texts)

@@ -20,12 +20,15 @@ export const question = (key, values, options) => ({
 export function MoveButton({ kind, move, item, ask, done, onDone, ...button }) {
   const { role } = useMe();
   const path = `/${kind}s/${item.id}`;
-  const action = useAction((body) => (move === 'delete' ? api.delete(path) : api.post(`${path}/${move}`, body)), {
-    onSuccess: (reply) => {
-      if (done) toast(done);
-      onDone?.(reply);
+  const action = useAction(
+    (body) => (move === 'delete' ? api.delete(path) : api.post(`${path}/${move}`, body)),
+    {
+      onSuccess: (reply) => {
+        if (done) toast(done);
+        onDone?.(reply);
+      },
     },
-  });
+  );
   if (!canMove(kind, move, item.status, role)) return null;
 
   async function press() {

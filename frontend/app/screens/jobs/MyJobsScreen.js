@@ -16,7 +16,9 @@ function OwnJob({ job }) {
     <JobCard job={job} onPress={() => goTo('Applicants', { id })}>
       {waiting || applicantCount || hireCount ? (
         <TagRow>
-          {applicantCount ? <Tag bold tone="blue" icon="people" label={t('jobs.applicantCount', { count: applicantCount })} /> : null}
+          {applicantCount ? (
+            <Tag bold tone="blue" icon="people" label={t('jobs.applicantCount', { count: applicantCount })} />
+          ) : null}
           {hireCount ? <Tag bold icon="check" label={t('jobs.mine.hired', { count: hireCount })} /> : null}
           {waiting ? <Tag tone="grey" label={t('jobs.mine.waiting')} /> : null}
         </TagRow>
@@ -51,7 +53,13 @@ export function MyJobsScreen({ route, navigation }) {
       <PagedList
         query={jobs}
         renderItem={(job) => <OwnJob job={job} />}
-        empty={<EmptyState icon="briefcase" title={t(`jobs.mine.empty.${status}`)} message={t(`jobs.mine.emptyHint.${status}`)} />}
+        empty={
+          <EmptyState
+            icon="briefcase"
+            title={t(`jobs.mine.empty.${status}`)}
+            message={t(`jobs.mine.emptyHint.${status}`)}
+          />
+        }
       />
     </Screen>
   );

@@ -13,7 +13,14 @@ import { canReopen, Status } from './parts';
 export function OwnJobCard({ job }) {
   const [reading, setReading] = useState(false);
   const { id, status } = job;
-  const move = (name) => ({ kind: 'job', item: job, move: name, variant: 'link', label: t(`jobs.${name}.action`), done: t(`jobs.${name}.done`) });
+  const move = (name) => ({
+    kind: 'job',
+    item: job,
+    move: name,
+    variant: 'link',
+    label: t(`jobs.${name}.action`),
+    done: t(`jobs.${name}.done`),
+  });
   const editable = canMove('job', 'edit', status, 'hirer');
 
   return (
@@ -29,11 +36,24 @@ export function OwnJobCard({ job }) {
       </View>
       <View className="flex-row flex-wrap gap-x-3 px-2.5">
         <Button variant="link" label={t('jobs.applicants.details')} onPress={() => setReading(true)} />
-        {editable ? <Button variant="link" label={t('common.edit')} onPress={() => goTo('JobForm', { id })} /> : null}
+        {editable ? (
+          <Button variant="link" label={t('common.edit')} onPress={() => goTo('JobForm', { id })} />
+        ) : null}
         {canReopen(job) ? <MoveButton {...move('reopen')} /> : null}
-        {editable || canReopen(job) ? null : <Button variant="link" label={t('jobs.postAgain')} onPress={() => goTo('JobForm', { copyOf: id })} />}
+        {editable || canReopen(job) ? null : (
+          <Button
+            variant="link"
+            label={t('jobs.postAgain')}
+            onPress={() => goTo('JobForm', { copyOf: id })}
+          />
+        )}
         <MoveButton {...move('close')} ask={question('jobs.close')} />
-        <MoveButton {...move('delete')} variant="dangerLink" ask={question('jobs.delete', {}, { danger: true })} onDone={() => goTo('MyJobs')} />
+        <MoveButton
+          {...move('delete')}
+          variant="dangerLink"
+          ask={question('jobs.delete', {}, { danger: true })}
+          onDone={() => goTo('MyJobs')}
+        />
       </View>
       <Sheet open={reading} onClose={() => setReading(false)} title={job.title}>
         <JobFacts job={job} />

@@ -19,7 +19,10 @@ export function SuggestedInvites({ job, applicants }) {
     <View className="pt-3">
       <Card flush icon="light-bulb" title={t('jobs.applicants.suggested')}>
         {pros.map((pro, index) => (
-          <View key={pro.id} className={`flex-row items-center pr-3.5 ${index > 0 ? 'border-t border-accent' : ''}`}>
+          <View
+            key={pro.id}
+            className={`flex-row items-center pr-3.5 ${index > 0 ? 'border-t border-accent' : ''}`}
+          >
             <View className="flex-1">
               <Row
                 leading={<Avatar size="small" name={pro.name} url={pro.avatarUrl} />}

@@ -7,6 +7,14 @@ export const outcomeOf = ({ status, endReason }) => t(`jobs.outcome.${endReason 
 
 export function WithdrawButton({ application, ...button }) {
   return (
-    <MoveButton kind="application" move="withdraw" item={application} label={t('jobs.withdraw.action')} ask={question('jobs.withdraw', {}, { danger: true })} done={t('jobs.withdraw.done')} {...button} />
+    <MoveButton
+      kind="application"
+      move="withdraw"
+      item={application}
+      label={t('jobs.withdraw.action')}
+      ask={question('jobs.withdraw', {}, { danger: true })}
+      done={t('jobs.withdraw.done')}
+      {...button}
+    />
   );
 }

@@ -12,7 +12,9 @@ function quickDates() {
   return [
     { value: first, label: t('common.today') },
     { value: second, label: t('jobs.when.tomorrow') },
-    ...later.filter((date) => WEEKEND.includes(weekdayOf(date))).map((value) => ({ value, label: formatDate(value) })),
+    ...later
+      .filter((date) => WEEKEND.includes(weekdayOf(date)))
+      .map((value) => ({ value, label: formatDate(value) })),
   ];
 }
 
@@ -21,7 +23,13 @@ export function ComingDateField({ optional, ...field }) {
   return (
     <>
       <DateField min={today()} optional={optional} {...field} />
-      <ChipGroup name={t('jobs.when.quickDates')} optional={optional} options={quickDates()} value={field.value} onChange={field.onChange} />
+      <ChipGroup
+        name={t('jobs.when.quickDates')}
+        optional={optional}
+        options={quickDates()}
+        value={field.value}
+        onChange={field.onChange}
+      />
     </>
   );
 }

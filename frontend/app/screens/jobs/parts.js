@@ -27,7 +27,8 @@ export function Status({ status, label = t(`jobs.status.${status}`), onBand }) {
 }
 
 /** A business goes by its name. */
-export const nameOf = ({ former, businessName, name }) => (former ? t('common.formerUser') : (businessName ?? name));
+export const nameOf = ({ former, businessName, name }) =>
+  former ? t('common.formerUser') : (businessName ?? name);
 
 export function Fact({ icon, children }) {
   if (!children) return null;
@@ -63,7 +64,13 @@ export function ChatButton({ person, ...button }) {
 export function HiresButton() {
   return (
     <View className="pr-2">
-      <Button variant="secondary" size="small" icon="people" label={t('hires.title')} onPress={() => goTo('Hires')} />
+      <Button
+        variant="secondary"
+        size="small"
+        icon="people"
+        label={t('hires.title')}
+        onPress={() => goTo('Hires')}
+      />
     </View>
   );
 }

@@ -26,7 +26,10 @@ async function confirmEffect(id, job) {
 
 function JobForm({ title, source, edited, inviteId }) {
   const me = useMe();
-  const [start] = useState(() => ({ schema: jobInputAt(Date.now(), edited?.startDate), defaultValues: draftFrom(source, me) }));
+  const [start] = useState(() => ({
+    schema: jobInputAt(Date.now(), edited?.startDate),
+    defaultValues: draftFrom(source, me),
+  }));
 
   const form = useAppForm({
     ...start,
@@ -35,7 +38,10 @@ function JobForm({ title, source, edited, inviteId }) {
     send: (job) => (edited ? api.put(`/jobs/${edited.id}`, job) : api.post('/jobs', job)),
     onSuccess: async ({ id }) => {
       toast(t(edited ? 'common.saved' : 'jobs.form.published'));
-      if (inviteId) await api.post(`/jobs/${id}/invitations`, { proId: inviteId }).then(() => toast(t('jobs.form.publishedAndInvited')), showFailure);
+      if (inviteId)
+        await api
+          .post(`/jobs/${id}/invitations`, { proId: inviteId })
+          .then(() => toast(t('jobs.form.publishedAndInvited')), showFailure);
       goTo('MyJobs', { status: 'open' });
     },
   });
@@ -44,8 +50,17 @@ function JobForm({ title, source, edited, inviteId }) {
   const blocked = needsSwitch(form.values.category, form.values.guestCount);
   const footer = (
     <>
-      {blocked ? <Text variant="small" center>{t('jobs.form.blocked')}</Text> : null}
-      <Button label={t(edited ? 'common.save' : 'jobs.form.publish')} disabled={blocked} busy={form.busy} onPress={form.submit} />
+      {blocked ? (
+        <Text variant="small" center>
+          {t('jobs.form.blocked')}
+        </Text>
+      ) : null}
+      <Button
+        label={t(edited ? 'common.save' : 'jobs.form.publish')}
+        disabled={blocked}
+        busy={form.busy}
+        onPress={form.submit}
+      />
     </>
   );
 
@@ -62,7 +77,13 @@ function FormFromJob({ id, copy }) {
   const title = t(copy ? 'jobs.post' : 'jobs.form.edit');
   return (
     <LoadedScreen title={title} query={useJob(id)}>
-      {(job) => (copy ? <JobForm title={title} source={{ ...job, startDate: null }} /> : <JobForm title={title} source={job} edited={job} />)}
+      {(job) =>
+        copy ? (
+          <JobForm title={title} source={{ ...job, startDate: null }} />
+        ) : (
+          <JobForm title={title} source={job} edited={job} />
+        )
+      }
     </LoadedScreen>
   );
 }

@@ -21,7 +21,10 @@ export function proposeTitle(draft) {
   const job = Object.fromEntries(Object.entries(draft).filter(([name]) => !unused.includes(name)));
   const role = job.level ? term('level', job.level) : term('category', job.category);
   const guests = readNumber(job.guestCount);
-  const wanted = Number.isInteger(guests) && guests > 0 ? t('jobs.form.titleFor', { role, guests: formatGuests(guests) }) : role;
+  const wanted =
+    Number.isInteger(guests) && guests > 0
+      ? t('jobs.form.titleFor', { role, guests: formatGuests(guests) })
+      : role;
   const detail = titleDetail(job);
   if (detail) return `${wanted}: ${detail}`;
   return wanted === role ? t('jobs.form.titleWanted', { role }) : wanted;
@@ -52,11 +55,17 @@ export function draftFrom(source, me) {
 }
 
 /** Regular work usually starts tomorrow. An event has no usual date. */
-export const startDateOf = ({ startDate, recurring }) => startDate ?? (recurring ? dateAfter(today(), 1) : null);
+export const startDateOf = ({ startDate, recurring }) =>
+  startDate ?? (recurring ? dateAfter(today(), 1) : null);
 
 export function jobFrom(draft) {
   const { location, title, ...fields } = draft;
-  return { ...fields, ...location, title: title?.trim() || proposeTitle(draft), startDate: startDateOf(draft) || null };
+  return {
+    ...fields,
+    ...location,
+    title: title?.trim() || proposeTitle(draft),
+    startDate: startDateOf(draft) || null,
+  };
 }
 
 /** Changes the category and keeps all that was typed. The schedule follows only if its usual kind changes. */

@@ -1,5 +1,13 @@
 import { CATEGORIES, CATEGORY_IDS, CUISINES, LIMITS } from '@cook/rules';
-import { Card, ChipGroup, DetailField, GuestsField, Input, TextArea, WeekdayPicker } from '../../../components';
+import {
+  Card,
+  ChipGroup,
+  DetailField,
+  GuestsField,
+  Input,
+  TextArea,
+  WeekdayPicker,
+} from '../../../components';
 import { t, term, termOptions } from '../../../locales';
 import { LocationField } from '../../place/LocationField';
 import { AmountField } from '../AmountField';
@@ -12,7 +20,14 @@ function WhoCard({ form }) {
   const choose = (next) => changeCategory(form, next);
   return (
     <Card icon="people" title={t('jobs.form.who')}>
-      <ChipGroup halves name={t('jobs.form.who')} hint={term('categoryFor', category)} options={termOptions('category', CATEGORY_IDS)} value={category} onChange={choose} />
+      <ChipGroup
+        halves
+        name={t('jobs.form.who')}
+        hint={term('categoryFor', category)}
+        options={termOptions('category', CATEGORY_IDS)}
+        value={category}
+        onChange={choose}
+      />
       <GuestsField category={category} onSwitch={choose} {...form.field('guestCount')} />
       {CATEGORIES[category].jobDetails.map((detail) => (
         <DetailField key={detail} detail={detail} {...form.field(detail)} />
@@ -25,7 +40,14 @@ function FoodCard({ form }) {
   return (
     <Card icon="flame" title={t('jobs.form.food')}>
       <DetailField detail="menuType" {...form.field('menuType')} />
-      <ChipGroup multiple label={t('jobs.details.cuisines')} options={termOptions('cuisine', CUISINES)} shown={4} max={LIMITS.cuisines} {...form.field('cuisines')} />
+      <ChipGroup
+        multiple
+        label={t('jobs.details.cuisines')}
+        options={termOptions('cuisine', CUISINES)}
+        shown={4}
+        max={LIMITS.cuisines}
+        {...form.field('cuisines')}
+      />
     </Card>
   );
 }
@@ -42,7 +64,11 @@ function WhenCard({ form }) {
     <Card icon="calendar" title={t('jobs.form.when')}>
       <ChipGroup halves name={t('jobs.when.kind')} options={kinds} {...form.field('recurring')} />
       {recurring ? (
-        <WeekdayPicker label={t('jobs.when.days')} hint={weekdays.length ? undefined : t('jobs.when.noDays')} {...form.field('weekdays')} />
+        <WeekdayPicker
+          label={t('jobs.when.days')}
+          hint={weekdays.length ? undefined : t('jobs.when.noDays')}
+          {...form.field('weekdays')}
+        />
       ) : null}
       <ComingDateField
         label={t(recurring ? 'jobs.when.starts' : 'jobs.when.date')}
@@ -60,7 +86,14 @@ function BudgetCard({ form }) {
   const { category, guestCount, location } = form.values;
   return (
     <Card icon="tag" title={t('jobs.form.pay')}>
-      <AmountField label={t('jobs.form.budget')} category={category} guestCount={guestCount} place={location} amount={form.field('budget')} unit={form.field('budgetUnit')} />
+      <AmountField
+        label={t('jobs.form.budget')}
+        category={category}
+        guestCount={guestCount}
+        place={location}
+        amount={form.field('budget')}
+        unit={form.field('budgetUnit')}
+      />
     </Card>
   );
 }
@@ -69,8 +102,19 @@ function WordsCard({ form }) {
   const proposed = proposeTitle(form.values);
   return (
     <Card icon="pencil" title={t('jobs.form.words')}>
-      <Input label={t('jobs.form.title')} limit={LIMITS.title} placeholder={proposed} {...form.field('title')} value={form.values.title ?? proposed} />
-      <TextArea label={t('jobs.form.description')} placeholder={t(`jobs.form.example.${form.values.category}`)} limit={LIMITS.description} {...form.field('description')} />
+      <Input
+        label={t('jobs.form.title')}
+        limit={LIMITS.title}
+        placeholder={proposed}
+        {...form.field('title')}
+        value={form.values.title ?? proposed}
+      />
+      <TextArea
+        label={t('jobs.form.description')}
+        placeholder={t(`jobs.form.example.${form.values.category}`)}
+        limit={LIMITS.description}
+        {...form.field('description')}
+      />
     </Card>
   );
 }
