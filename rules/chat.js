@@ -1,4 +1,4 @@
-export const CHAT = { newThreadsADay: 20, page: 50, cachedMessages: 200 };
+export const CHAT = { newThreadsADay: 20, page: 50 };
 
 /** Voice is G.711 µ-law: one byte a sample, so 64 kbit/s, in frames of 60 ms. */
 export const CALL = { ringSeconds: 30, sampleRate: 8000, frameSamples: 480 };

@@ -5,6 +5,11 @@ import { endSession } from '../app/api';
 import { useQuestion } from '../app/components/confirm';
 import { hideToast } from '../app/components/toast';
 import { usePreferences } from '../app/device/preferences';
+import { resetFakeCall } from './fakeCallTransport';
+import './socketStandIn';
+
+jest.mock('../app/providers/live/callTransport', () => require('./fakeCallTransport'));
+beforeEach(resetFakeCall);
 
 configure({ asyncUtilTimeout: 15_000 });
 

@@ -36,7 +36,11 @@ export const conversations = field.pageOf(conversation).extend({ unread: z.int()
 
 export const conversationInput = z.object({ userId: field.id });
 
-export const chatMessagesQuery = z.object({ after: field.optional(field.id), cursor: field.cursor });
+export const chatMessagesQuery = z.object({
+  after: field.optional(field.id),
+  before: field.optional(field.id),
+  cursor: field.cursor,
+});
 
 export const readMarkInput = z.object({ position: field.whole(0, 2 ** 31 - 1) });
 

@@ -55,20 +55,21 @@ export const sendMessage = (outer, input) =>
     return appendMessage(ctx, thread, input);
   });
 
-async function startOfPage(messages, { after, cursor }) {
+async function startOfPage(messages, { after, before, cursor }) {
   if (cursor) {
     const [, direction, position] = /^(newer|older)-(\d{1,9})$/.exec(cursor) ?? [];
     if (!direction) throw badCursor();
     return { direction, position: Number(position) };
   }
-  if (!after) return { direction: 'older' };
+  const direction = after ? 'newer' : 'older';
+  if (!after && !before) return { direction };
   const { position } = await messages
-    .where('id', '=', after)
-    .executeTakeFirstOrThrow(() => invalid({ after: { code: 'unknown_message' } }));
-  return { direction: 'newer', position };
+    .where('id', '=', after ?? before)
+    .executeTakeFirstOrThrow(() => invalid({ [after ? 'after' : 'before']: { code: 'unknown_message' } }));
+  return { direction, position };
 }
 
-/** The newest messages first; or, `after` one, those that followed it, oldest first. */
+/** The newest messages first, or those `before` one; or, `after` one, those that followed it, oldest first. */
 export async function listMessages(ctx, conversationId, query) {
   await requireThread(ctx, conversationId);
   const messages = ctx.db.selectFrom('messages').selectAll().where('conversationId', '=', conversationId);

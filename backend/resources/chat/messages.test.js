@@ -69,6 +69,7 @@ test('120 missed messages, and one more arriving meanwhile, come in order and on
   const newest = await pro.get(`/conversations/${id}/messages`);
   const older = await pro.get(`/conversations/${id}/messages?cursor=${newest.nextCursor}`);
   assert.deepEqual([...newest.items, ...older.items], missed.slice(-100).reverse());
+  assert.deepEqual(await pro.get(`/conversations/${id}/messages?before=${newest.items.at(-1).id}`), older);
   await refused(pro.get(`/conversations/${id}/messages?after=${randomUUID()}`), 422);
   await refused(pro.get(`/conversations/${id}/messages?cursor=banana`), 422);
 });

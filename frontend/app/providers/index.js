@@ -2,6 +2,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { persistOptions, queryClient, refreshAll } from '../api/queryClient';
 import { DeviceRoot } from '../device/DeviceRoot';
+import { useLiveUpdates } from './live/useLiveUpdates';
 import { ThemeProvider } from './ThemeProvider';
 import { useStartUp } from './useStartUp';
 
@@ -25,5 +26,6 @@ export function AppProviders({ children }) {
 
 /** Wraps the screens while someone is signed in, and starts afresh when the user or their standing changes. */
 export function SignedInProviders({ children }) {
+  useLiveUpdates();
   return children;
 }

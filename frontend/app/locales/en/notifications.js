@@ -1,1 +1,46 @@
-export default {};
+export default {
+  title: 'Notifications',
+  empty: 'Nothing new',
+  emptyHint: 'News of your jobs, hires and messages will show here.',
+  readAll: 'Mark all as read',
+  unread: 'New: %{text}',
+  other: 'You have an update',
+  aJob: 'a job',
+  says: {
+    application: {
+      new: '%{name} applied for %{job}',
+      shortlisted: '%{name} shortlisted you for %{job}',
+      hired: '%{name} hired you for %{job}',
+      declined: 'You were not chosen for %{job}',
+      ended: 'Your application for %{job} has closed',
+      withdrawn: '%{name} withdrew from %{job}',
+    },
+    invitation: { new: '%{name} invited you to apply for %{job}' },
+    job: {
+      nearby: 'New near you: %{job}',
+      idle: 'Still hiring for %{job}? It will close soon unless you edit it',
+      expired: 'Time ran out for %{job}, so it has closed',
+      removed: 'A moderator removed one of your jobs',
+    },
+    offer: {
+      new: '%{name} offered you work',
+      accepted: '%{name} accepted your offer',
+      declined: '%{name} did not take your offer',
+      withdrawn: '%{name} withdrew their offer',
+    },
+    hire: {
+      completed: 'Your hire with %{name} is complete',
+      cancelled: 'Your hire with %{name} was cancelled',
+    },
+    review: { new: '%{name} left you a review', removed: 'A moderator removed a review' },
+    message: { new: 'New message from %{name}' },
+    call: { missed: 'Missed call from %{name}' },
+    verification: {
+      verified: 'Your ID is checked. The badge is on your profile',
+      rejected: 'Your ID was not accepted. See why, and send it again',
+    },
+    support: { reply: 'Support has replied' },
+    account: { suspended: 'Your account has been suspended', reinstated: 'Your account is active again' },
+    person: { left: 'Someone you were in touch with has deleted their account' },
+  },
+};

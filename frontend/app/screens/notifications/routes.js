@@ -1,1 +1,10 @@
-export default [];
+import { NotificationsScreen } from './NotificationsScreen';
+
+export default [
+  {
+    name: 'Notifications',
+    component: NotificationsScreen,
+    path: 'notifications',
+    audience: ['hirer', 'pro', 'suspended'],
+  },
+];
