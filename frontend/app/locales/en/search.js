@@ -68,7 +68,7 @@ export default {
     meals: 'Meals',
     serviceStyle: 'Service',
     date: 'Date',
-    anyDate: 'Clear the date',
+
     weekdays: 'Works on',
     from: 'Time of day',
     menuType: 'Menu',

@@ -36,7 +36,7 @@ export default {
     answer: 'आपके लिए सही: %{category}',
   },
   reasons: {
-    free: 'आपके समय पर ख़ाली',
+    free: 'समय मिलता है',
     rated: 'अच्छी रेटिंग',
     near: 'आपके पास',
     verified: 'पहचान जाँची गई',
@@ -68,7 +68,7 @@ export default {
     meals: 'किस वक़्त का खाना',
     serviceStyle: 'परोसने का तरीक़ा',
     date: 'तारीख़',
-    anyDate: 'तारीख़ हटाएँ',
+
     weekdays: 'काम के दिन',
     from: 'समय',
     menuType: 'मेन्यू',
@@ -86,7 +86,7 @@ export default {
     widen: '%{km} किमी में %{cooks}',
     drop: '%{filter} हटाएँ: %{cooks}',
     clear: 'बिना फ़िल्टर के खोजें',
-    post: 'काम पोस्ट करें, कुक ख़ुद आवेदन करेंगे',
+    post: 'अपनी ज़रूरत पोस्ट करें',
   },
   recent: { searches: 'पिछली खोजें', clearSearches: 'पिछली खोजें मिटाएँ', viewed: 'हाल में देखे' },
   favourites: {

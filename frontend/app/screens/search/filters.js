@@ -1,20 +1,11 @@
 // A search's filters live in its screen's params, so that a link, a tile or a recent search can set them all.
-import {
-  CATEGORIES,
-  foreignTo,
-  isEvent,
-  istDate,
-  searchCategory,
-  searchQuery,
-  TIME_PRESETS,
-} from '@cook/rules';
-import { detailText } from '../../components/DetailField';
+import { CATEGORIES, foreignTo, isEvent, searchCategory, searchQuery, TIME_PRESETS } from '@cook/rules';
+import { detailText } from '../../components';
 import { t, term } from '../../locales';
 import { formatDate, formatGuests, formatTimeRange, formatWeekdays, joinFacts } from '../../locales/format';
+import { today } from '../jobs/dates';
 
 const DEFAULT_RADIUS_KM = 10;
-
-export const today = () => istDate(Date.now());
 
 /** The name of the preset that runs between these times, if one does. */
 export const presetOf = (startTime, endTime) =>

@@ -1,21 +1,46 @@
+import { canMove } from '@cook/rules';
 import { View } from 'react-native';
-import { Button } from '../../../components';
+import { Button, Text } from '../../../components';
 import { t } from '../../../locales';
 import { goTo } from '../../../navigation/goTo';
+import { useHireApplicant } from '../../jobs/useHireApplicant';
+import { toParams } from '../filters';
 
-function InviteButton({ pro }) {
+function HireButton({ job, applicant }) {
+  const { hire, busy } = useHireApplicant(job);
+  if (!canMove('application', 'hire', applicant.status, 'hirer')) {
+    return (
+      <View className="min-h-11 justify-center">
+        <Text variant="label" center>
+          {t(`jobs.status.${applicant.status}`)}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <Button
+      size="small"
+      label={t('search.compare.hire')}
+      name={t('search.compare.hireName', { name: applicant.pro.name })}
+      busy={busy}
+      onPress={() => hire(applicant)}
+    />
+  );
+}
+
+function InviteButton({ pro, category }) {
   return (
     <Button
       size="small"
       label={t('search.compare.invite')}
       name={t('search.compare.inviteName', { name: pro.name })}
-      onPress={() => goTo('Invite', { proId: pro.id })}
+      onPress={() => goTo('Invite', toParams({ proId: pro.id, category }))}
     />
   );
 }
 
 /** Under each column: chat, and either hire an applicant or invite anyone else. */
-export function CompareActions({ pros }) {
+export function CompareActions({ pros, need: { job, applications, category } }) {
   return (
     <View className="flex-row gap-2">
       {pros.map((pro) => (
@@ -27,7 +52,11 @@ export function CompareActions({ pros }) {
             name={t('search.compare.chatName', { name: pro.name })}
             onPress={() => goTo('Conversation', { userId: pro.id })}
           />
-          <InviteButton pro={pro} />
+          {applications?.[pro.id] ? (
+            <HireButton job={job} applicant={applications[pro.id]} />
+          ) : (
+            <InviteButton pro={pro} category={category} />
+          )}
         </View>
       ))}
     </View>

@@ -6,6 +6,7 @@ import { Button, Card, EmptyState, hasData, IconButton, QueryState, Row, Screen 
 import { useAction } from '../../../forms';
 import { t } from '../../../locales';
 import { goTo } from '../../../navigation/goTo';
+import { CallButton } from '../../chat/CallButton';
 import { readFilters, toParams } from '../filters';
 import { recentlyViewed } from '../recent';
 import { About } from './About';
@@ -32,7 +33,7 @@ function FavouriteButton({ pro }) {
   );
 }
 
-function Actions({ pro }) {
+function Actions({ pro, category }) {
   return (
     <View className="flex-row gap-2">
       <Button
@@ -42,11 +43,12 @@ function Actions({ pro }) {
         label={t('search.pro.chat')}
         onPress={() => goTo('Conversation', { userId: pro.id })}
       />
+      <CallButton size="small" userId={pro.id} canCall={pro.canCall} />
       <Button
         grow
         size="small"
         label={t('search.pro.invite')}
-        onPress={() => goTo('Invite', { proId: pro.id })}
+        onPress={() => goTo('Invite', toParams({ proId: pro.id, category }))}
       />
     </View>
   );
@@ -75,7 +77,11 @@ function Profile({ pro, need }) {
   );
 
   return (
-    <Screen title={pro.name} actions={actions} footer={hiring ? <Actions pro={pro} /> : null}>
+    <Screen
+      title={pro.name}
+      actions={actions}
+      footer={hiring ? <Actions pro={pro} category={need.category} /> : null}
+    >
       <Summary pro={pro} need={need} />
       <Gallery pro={pro} />
       <About pro={pro} />

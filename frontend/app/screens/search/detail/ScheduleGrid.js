@@ -11,8 +11,8 @@ function blockFor(share) {
 
 function GridRow({ label, children }) {
   return (
-    <View className="flex-row items-center gap-1">
-      <View className="w-[72px]">
+    <View className="flex-row items-center">
+      <View className="w-16">
         <Text variant="small" maxFontSizeMultiplier={1.1}>
           {label}
         </Text>
@@ -51,7 +51,7 @@ function Grid({ week }) {
       {rows.map(({ preset, shares }) => (
         <GridRow key={preset} label={term('time', preset)}>
           {shares.map((share, day) => (
-            <View key={day} className={`h-[18px] flex-1 rounded-md border ${blockFor(share)}`} />
+            <View key={day} className={`mx-0.5 h-[18px] flex-1 rounded-md border ${blockFor(share)}`} />
           ))}
         </GridRow>
       ))}

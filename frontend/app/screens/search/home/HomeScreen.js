@@ -4,6 +4,7 @@ import { Icon, Screen, Text } from '../../../components';
 import { t } from '../../../locales';
 import { formatPlace } from '../../../locales/format';
 import { goTo } from '../../../navigation/goTo';
+import { NotificationBell } from '../../notifications/NotificationBell';
 import { CategoryTiles } from './CategoryTiles';
 import { NeedHelper } from './NeedHelper';
 import { OpenJobs } from './OpenJobs';
@@ -36,6 +37,7 @@ export function HomeScreen() {
     <Screen
       title={t('search.home.greeting', { name: givenName(name) })}
       subtitle={<Locality place={location} />}
+      actions={<NotificationBell />}
     >
       <CategoryTiles />
       <NeedHelper />

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import { useApiQuery } from '../../../api';
 import { useMyJobs } from '../../../api/jobs';
-import { Button, Card, EmptyState, QueryState } from '../../../components';
-import { JobRow } from '../../../components/JobRow';
+import { Button, Card, EmptyState, JobRow, QueryState } from '../../../components';
 import { t } from '../../../locales';
 import { goTo } from '../../../navigation/goTo';
 import { BandLink } from './BandLink';

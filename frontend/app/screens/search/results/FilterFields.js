@@ -1,11 +1,10 @@
 import { CUISINES, LANGUAGES, SEARCH_RADII_KM } from '@cook/rules';
 import { View } from 'react-native';
-import { Button, ChipGroup, DateField, Switch, WeekdayPicker } from '../../../components';
-import { DetailField } from '../../../components/DetailField';
-import { GuestsField } from '../../../components/GuestsField';
+import { ChipGroup, DetailField, GuestsField, Switch, WeekdayPicker } from '../../../components';
 import { t, termOptions } from '../../../locales';
+import { ComingDateField } from '../../jobs/dates';
 import { CategoryField } from '../CategoryField';
-import { filterText, today } from '../filters';
+import { filterText } from '../filters';
 import { TimeOfDayField } from '../TimeOfDayField';
 
 const MIN_RATINGS = [3, 4, 4.5];
@@ -14,22 +13,6 @@ const OPTIONS_SHOWN = 5;
 const optionsOf = (name, values) =>
   values.map((value) => ({ value, label: filterText(name, { [name]: value }) }));
 
-function DateFilter(field) {
-  return (
-    <View className="flex-row items-end gap-2">
-      <DateField grow min={today()} {...field} />
-      {field.value ? (
-        <Button
-          variant="link"
-          label={t('common.clear')}
-          name={t('search.filters.anyDate')}
-          onPress={() => field.onChange(null)}
-        />
-      ) : null}
-    </View>
-  );
-}
-
 /** Each filter's control. Any other filter is one of a category's details. */
 const CONTROLS = {
   category: (field) => <CategoryField {...field} />,
@@ -37,7 +20,7 @@ const CONTROLS = {
     <GuestsField {...field} category={filters.category} onSwitch={(category) => change({ category })} />
   ),
   radiusKm: (field) => <ChipGroup {...field} options={optionsOf('radiusKm', SEARCH_RADII_KM)} />,
-  date: (field) => <DateFilter {...field} />,
+  date: (field) => <ComingDateField optional {...field} />,
   weekdays: (field) => <WeekdayPicker {...field} />,
   from: (_field, { filters, change }) => (
     <TimeOfDayField

@@ -1,8 +1,7 @@
 import { CATEGORIES, guestProblem, readNumber } from '@cook/rules';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Sheet } from '../../../components';
-import { UsualRange } from '../../../components/UsualRange';
+import { Button, Sheet, UsualRange } from '../../../components';
 import { t } from '../../../locales';
 import { askedFilters, changeFilters } from '../filters';
 import { FilterFields } from './FilterFields';

@@ -33,7 +33,7 @@ export function QuickChips({ filters, onEdit, onChange }) {
       <Chip
         key={name}
         label={text || title}
-        name={text ? `${title}: ${text}` : title}
+        name={text ? `${title}: ${text}` : t('common.addTo', { label: title })}
         icon={text ? undefined : 'plus'}
         selected={Boolean(text)}
         onPress={() => onEdit(name)}
