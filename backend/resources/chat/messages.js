@@ -5,20 +5,21 @@ import { inTransaction } from '../../database/transaction.js';
 import { conflict, invalid } from '../../refusal.js';
 import { emit } from '../../services/realtime.js';
 import { deleteMedia } from '../media/storage.js';
-import { notifyOnce } from '../notifications/notifications.js';
+import { markReadFrom, notifyOnce } from '../notifications/notifications.js';
 import { requireUnsentPicture } from './pictures.js';
 import { lockThread, otherIn, requireThread, requireWritable, sideOf } from './threads.js';
 import { presentMessage } from './views.js';
 
 /** Puts a message at the end of a locked thread. Whoever writes has read what came before. */
-export async function appendMessage(ctx, thread, { clientId, text, mediaId }) {
+async function appendMessage(ctx, thread, { clientId, text, mediaId }) {
   const senderId = ctx.user.id;
   const position = thread.lastPosition + 1;
+  const readMark = `${sideOf(thread, senderId)}Read`;
   const row = await ctx.db
     .with('moved', (db) =>
       db
         .updateTable('conversations')
-        .set({ seq: sql`default`, lastPosition: position, [`${sideOf(thread, senderId)}Read`]: position })
+        .set({ seq: sql`default`, lastPosition: position, [readMark]: position })
         .where('id', '=', thread.id),
     )
     .insertInto('messages')
@@ -29,6 +30,7 @@ export async function appendMessage(ctx, thread, { clientId, text, mediaId }) {
   const message = presentMessage(row);
   const otherId = otherIn(thread, senderId);
   for (const userId of [otherId, senderId]) emit(ctx, userId, 'message.new', message);
+  if (thread[readMark] < thread.lastPosition) await markReadFrom(ctx, 'message.new', otherId);
   await notifyOnce(ctx, {
     userId: otherId,
     type: 'message.new',

@@ -93,7 +93,7 @@ test('typing reaches the other side alone', async () => {
   assert.deepEqual(await hirer.socket.heard('typing'), []);
 });
 
-test('a run of messages is one notification, which reading the thread clears', async () => {
+test('a run of messages is one notification, which reading or replying clears', async () => {
   const { hirer, pro, id } = await chatPair(world);
   const updates = async () => {
     const { items, unread } = await pro.get('/notifications');
@@ -106,6 +106,8 @@ test('a run of messages is one notification, which reading the thread clears', a
   assert.deepEqual(await updates(), [[['message.new', id]], 0]);
   await hirer.socket.say(id, 'Three');
   assert.deepEqual(await updates(), [[['message.new', id]], 1]);
+  await pro.socket.say(id, 'A reply');
+  assert.deepEqual(await updates(), [[['message.new', id]], 0]);
 });
 
 test('a picture is private to the pair, and only its owner can send it, once', async () => {

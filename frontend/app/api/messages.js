@@ -4,7 +4,7 @@ import { ApiError } from './ApiError';
 import { api } from './client';
 import { useApiQuery } from './queries';
 import { queryClient } from './queryClient';
-import { onEvent, onEvents, sendEvent } from './socket';
+import { onEvents, sendEvent } from './socket';
 
 const ACKNOWLEDGED_WITHIN_MS = 15_000;
 // Someone further behind than this starts again from the newest page, and scrolls back for the rest.
@@ -48,17 +48,17 @@ async function fetchRun(path, signal) {
   return [...(await api.get(path, { signal })).items].reverse();
 }
 
-/** What arrives over the socket during the fetch is added to it. */
+/** Adds what the socket brings during the fetch, and fetches again if a message could have fallen between them. */
 async function catchUp(conversationId, signal) {
   const arrivals = [];
-  const stop = onEvent('message.new', (message) => {
-    if (message.conversationId === conversationId) arrivals.push(message);
+  let justConnected = false;
+  const stop = onEvents((event, data) => {
+    if (event === 'ready') justConnected = true;
+    if (event === 'message.new' && data.conversationId === conversationId) arrivals.push(data);
   });
-  try {
-    return toPages(extendRun(await fetchRun(pathOf(conversationId), signal), arrivals).messages);
-  } finally {
-    stop();
-  }
+  const run = await fetchRun(pathOf(conversationId), signal).finally(stop);
+  const { messages, missed } = extendRun(run, arrivals);
+  return missed || justConnected ? catchUp(conversationId, signal) : toPages(messages);
 }
 
 /** `data` is the messages, newest first. */

@@ -19,7 +19,13 @@ export async function openCallTransport() {
   const closeMicrophone = await openMicrophone((samples) => {
     if (talking && !muted) sendAudio(encodeFrame(samples, Date.now() < duckedUntil ? DUCKING.gain : 1));
   });
-  const speaker = openSpeaker();
+  let speaker;
+  try {
+    speaker = openSpeaker();
+  } catch (error) {
+    await closeMicrophone();
+    throw error;
+  }
   const play = playerOn(speaker);
 
   const stopListening = onEvent('audio', (bytes) => {

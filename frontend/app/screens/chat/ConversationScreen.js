@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { useConversation, useConversationWith } from '../../api/conversations';
 import { eraseMessages, useMessages } from '../../api/messages';
 import { useConnected } from '../../api/socket';
@@ -33,6 +34,7 @@ function Thread({ thread }) {
     <Screen
       title={nameOf(other)}
       subtitle={status || other.businessName}
+      header={<View className="h-1.5 border-b border-accent" />}
       scroll={false}
       actions={
         other.former ? null : (
