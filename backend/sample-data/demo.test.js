@@ -74,6 +74,11 @@ test('each sample professional is marked as one, and has a job to apply to', asy
   }
 });
 
+test('the sample hirer has chats to carry on', async () => {
+  const threads = await itemsAt(hirer, '/conversations');
+  assert.ok(threads.length >= 2 && threads.every(({ canCall }) => canCall));
+});
+
 test('a restart keeps the data and adds no more', async () => {
   const before = await itemsAt(hirer, '/jobs/mine');
   await server.restart();

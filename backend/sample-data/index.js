@@ -1,5 +1,6 @@
 import { inTransaction } from '../database/transaction.js';
 import { addMedia } from '../resources/media/media.js';
+import { addChats } from './chats.js';
 import { CITIES } from './cities.js';
 import { createDice } from './dice.js';
 import { addOpenJobs, addPastHires, addThingsToDo } from './hiring.js';
@@ -45,4 +46,5 @@ export const addSampleData = (ctx) =>
     }
     await addGalleries(tools, towns[0]);
     await addThingsToDo(tools, towns[0]);
+    await addChats(tools, towns[0]);
   });
