@@ -38,10 +38,7 @@ export const ownApplication = application.extend({ job: job.nullable(), category
 export const invitationInput = z.object({ proId: field.id });
 export const invitation = z.object({ jobId: z.string(), proId: z.string() });
 
-export const offerInput = field.dropping(
-  unusedJobFields,
-  z
-    .object({
+export const offerFields = z.object({
       proId: field.id,
       category: field.category,
       startDate: field.date,
@@ -50,8 +47,11 @@ export const offerInput = field.dropping(
       rate: field.optional(field.amount),
       rateUnit: field.optional(field.unit),
       note,
-    })
-    .check(
+    });
+
+export const offerInput = field.dropping(
+  unusedJobFields,
+  offerFields.check(
       field.across((offer) => ({
         guestCount: guestProblem(offer.category, offer.guestCount),
         rate: unitProblem(offer.category, offer.rate, offer.rateUnit),

@@ -5,7 +5,7 @@ export default {
   chat: 'Chat',
   chatWith: 'Chat with %{name}',
   seeHire: 'See hire',
-  startsOn: 'Starts %{date}',
+  startsOn: 'From %{date}',
   noBudget: 'No budget given',
   applicantCount: { one: '1 applicant', other: '%{count} applicants' },
   usualRange: 'Usual nearby for %{category}: %{range}',
@@ -57,7 +57,7 @@ export default {
   amount: {
     unit: 'Counted by',
     estimate: 'For %{guests}, about %{total}',
-    askAgain: 'You had %{earlier}. %{category} is priced %{unit}, so enter the amount again.',
+    askAgain: '%{earlier} does not carry over to %{category}. Enter the amount again.',
     leaveOut: 'Leave the amount out',
   },
   form: {

@@ -52,7 +52,7 @@ export default {
   amount: {
     unit: 'किस हिसाब से',
     estimate: '%{guests} के लिए लगभग %{total}',
-    askAgain: 'आपने %{earlier} लिखा था। %{category} का दाम %{unit} के हिसाब से लगता है, इसलिए रकम दोबारा लिखें।',
+    askAgain: '%{earlier} वाला दाम %{category} में नहीं चलता। रकम दोबारा लिखें।',
     leaveOut: 'रकम न लिखें',
   },
   form: {

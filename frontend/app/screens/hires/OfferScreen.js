@@ -1,10 +1,9 @@
 import {
   CATEGORY_IDS,
-  field,
   guestProblem,
   isEvent,
   LIMITS,
-  offerInput,
+  offerFields, offerInput,
   rateFor,
   readNumber,
 } from '@cook/rules';
@@ -27,22 +26,14 @@ import { t, termOptions } from '../../locales';
 import { formatRate } from '../../locales/format';
 import { AmountField } from '../jobs/AmountField';
 import { ComingDateField } from '../jobs/dates';
+import { readFields } from '../jobs/form/draft';
 import { LoadedScreen } from '../jobs/LoadedScreen';
 import { whyNotFit } from '../jobs/misfitText';
 
-/** A link's params may hold the terms of an earlier hire. */
-function startingTerms(pro, { category, guestCount, rate, rateUnit }) {
-  const unit = field.unit.safeParse(rateUnit).data;
-  return {
-    proId: pro.id,
-    category: pro.categories.includes(category) ? category : pro.categories[0],
-    guestCount: guestCount ?? null,
-    menuType: null,
-    startDate: null,
-    rate: (unit && rate) ?? null,
-    rateUnit: unit ?? null,
-    note: '',
-  };
+/** A link's params may hold the terms of an earlier hire, or what a search asked for. */
+function startingTerms(pro, params) {
+  const { category, ...given } = readFields(offerFields, { startDate: params.date, ...params });
+  return { ...given, category: pro.categories.includes(category) ? category : pro.categories[0] };
 }
 
 // Only an event's menu is asked for, so one left over from an event stays behind.

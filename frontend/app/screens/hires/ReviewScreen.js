@@ -137,10 +137,9 @@ function Review({ hire, onDone }) {
 }
 
 export function ReviewScreen({ route, navigation }) {
-  // A stored copy could be from before the review, and would start the form empty.
-  const hire = useApiQuery(`/hires/${route.params.id}`, undefined, { gcTime: 0, meta: { persist: false } });
+  const hire = useApiQuery(`/hires/${route.params.id}`);
   return (
-    <LoadedScreen title={t('hires.review.title')} query={hire}>
+    <LoadedScreen fresh title={t('hires.review.title')} query={hire}>
       {(loaded) => <Review hire={loaded} onDone={() => navigation.popTo('Hires')} />}
     </LoadedScreen>
   );

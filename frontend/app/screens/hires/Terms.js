@@ -1,3 +1,4 @@
+import { CATEGORIES } from '@cook/rules';
 import { View } from 'react-native';
 import { Avatar, Text } from '../../components';
 import { t, term } from '../../locales';
@@ -11,6 +12,8 @@ export const otherSide = (deal, role) => (role === 'hirer' ? deal.pro : deal.hir
 /** What an offer or a hire is for, beside the picture of `person`. */
 export function Terms({ deal, person }) {
   const { job, rate, rateUnit, menuType } = deal;
+  const isRegular = job?.recurring ?? CATEGORIES[deal.category].recurring;
+  const date = formatDate(deal.startDate);
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1 gap-0.5">
@@ -19,8 +22,7 @@ export function Terms({ deal, person }) {
           {joinFacts(
             job && formatWork(deal),
             menuType && term('menu', menuType),
-            t('jobs.startsOn', { date: formatDate(deal.startDate) }),
-            job?.locality,
+            isRegular ? t('jobs.startsOn', { date }) : date,
           )}
         </Text>
         {rate ? <Text>{formatRate(rate, rateUnit)}</Text> : null}

@@ -58,7 +58,6 @@ export function AmountField({ label, hint, category, guestCount, place, amount, 
           text={t('jobs.amount.askAgain', {
             earlier: number ? formatRate(number, unit.value) : amount.value,
             category: term('category', category),
-            unit: term('unit', shownUnit),
           })}
           otherAction={{ label: t('jobs.amount.leaveOut'), onPress: () => change(null, null) }}
         />

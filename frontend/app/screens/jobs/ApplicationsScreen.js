@@ -1,3 +1,4 @@
+import { OPEN_APPLICATION } from '@cook/rules';
 import { View } from 'react-native';
 import { usePagedQuery } from '../../api';
 import { useWaitingOffers } from '../../api/jobs';
@@ -11,7 +12,7 @@ import { OffersNotice } from './OffersNotice';
 import { Actions, ChatButton, HiresButton, nameOf, Status } from './parts';
 
 function OwnApplication({ application }) {
-  const { job, status, endReason, quotedRate, quotedUnit } = application;
+  const { job, status, quotedRate, quotedUnit } = application;
   return (
     <Card
       testID="application-card"
@@ -32,7 +33,7 @@ function OwnApplication({ application }) {
       </View>
       <Actions>
         <WithdrawButton application={application} variant="link" />
-        {job && !endReason ? <ChatButton person={job.hirer} grow /> : null}
+        {job && OPEN_APPLICATION.includes(status) ? <ChatButton person={job.hirer} grow /> : null}
         {job ? (
           <Button
             variant="secondary"

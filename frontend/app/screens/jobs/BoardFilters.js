@@ -29,19 +29,16 @@ export function BoardFilters({ profile, filters, onChange }) {
       >
         <Chip
           selected
-          icon="location"
           label={t('jobs.board.within', { distance: radiusKm })}
           onPress={show}
         />
         <Chip
           selected={Boolean(date)}
-          icon="calendar"
           label={date ? formatDate(date) : t('jobs.board.anyDate')}
           onPress={show}
         />
         <Chip
           selected={Boolean(category)}
-          icon="briefcase"
           label={category ? term('category', category) : t('jobs.board.anyWork')}
           onPress={show}
         />

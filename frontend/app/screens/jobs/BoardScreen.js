@@ -6,6 +6,7 @@ import { t, term } from '../../locales';
 import { formatDistance, formatPlace, joinFacts } from '../../locales/format';
 import { formatWhen } from '../../locales/jobText';
 import { goTo } from '../../navigation/goTo';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { BoardFilters, WIDEST_KM } from './BoardFilters';
 import { JobCard, TagRow } from './JobCard';
 import { OffersNotice } from './OffersNotice';
@@ -80,6 +81,7 @@ export function BoardScreen() {
     <Screen
       title={t('jobs.board.title')}
       subtitle={formatPlace(location)}
+      actions={<NotificationBell />}
       header={profile && <BoardFilters profile={profile} filters={filters} onChange={setFilters} />}
       scroll={false}
     >

@@ -1,7 +1,7 @@
 import { dateAfter, istDate, weekdayOf } from '@cook/rules';
 import { ChipGroup, DateField } from '../../components';
 import { t } from '../../locales';
-import { formatDate } from '../../locales/format';
+import { formatWeekday } from '../../locales/format';
 
 export const today = () => istDate(Date.now());
 
@@ -14,7 +14,7 @@ function quickDates() {
     { value: second, label: t('jobs.when.tomorrow') },
     ...later
       .filter((date) => WEEKEND.includes(weekdayOf(date)))
-      .map((value) => ({ value, label: formatDate(value) })),
+      .map((value) => ({ value, label: `${formatWeekday(weekdayOf(value))} ${Number(value.slice(8))}` })),
   ];
 }
 

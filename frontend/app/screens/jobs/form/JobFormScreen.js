@@ -76,7 +76,7 @@ function JobForm({ title, source, edited, inviteId }) {
 function FormFromJob({ id, copy }) {
   const title = t(copy ? 'jobs.post' : 'jobs.form.edit');
   return (
-    <LoadedScreen title={title} query={useJob(id)}>
+    <LoadedScreen fresh title={title} query={useJob(id)}>
       {(job) =>
         copy ? (
           <JobForm title={title} source={{ ...job, startDate: null }} />

@@ -68,9 +68,15 @@ export function jobFrom(draft) {
   };
 }
 
+/** Regular work may have begun long ago, and that date cannot become the day of a one-off job. */
+export function changeRecurring(form, recurring) {
+  if (!recurring && form.values.startDate < today()) form.set('startDate', null);
+  form.set('recurring', recurring);
+}
+
 /** Changes the category and keeps all that was typed. The schedule follows only if its usual kind changes. */
 export function changeCategory(form, category) {
   const { recurring } = CATEGORIES[category];
-  if (recurring !== CATEGORIES[form.values.category].recurring) form.set('recurring', recurring);
+  if (recurring !== CATEGORIES[form.values.category].recurring) changeRecurring(form, recurring);
   form.set('category', category);
 }

@@ -12,7 +12,7 @@ import { t, term, termOptions } from '../../../locales';
 import { LocationField } from '../../place/LocationField';
 import { AmountField } from '../AmountField';
 import { ComingDateField } from '../dates';
-import { changeCategory, proposeTitle, startDateOf } from './draft';
+import { changeCategory, changeRecurring, proposeTitle, startDateOf } from './draft';
 import { TimesField } from './TimesField';
 
 function WhoCard({ form }) {
@@ -62,7 +62,7 @@ function WhenCard({ form }) {
 
   return (
     <Card icon="calendar" title={t('jobs.form.when')}>
-      <ChipGroup halves name={t('jobs.when.kind')} options={kinds} {...form.field('recurring')} />
+      <ChipGroup halves name={t('jobs.when.kind')} options={kinds} value={recurring} onChange={(next) => changeRecurring(form, next)} />
       {recurring ? (
         <WeekdayPicker
           label={t('jobs.when.days')}

@@ -1,0 +1,239 @@
+import { button, card, expectScreen, expectToast, pick, shown, tap, textbox } from './support/hiring.js';
+import { expect, expectAccessible, inDays, test } from './support/index.js';
+
+const apply = (pro, job, input) => pro.post(`/jobs/${job.id}/applications`, input);
+
+test('check 5: a professional applies, and the hirer gets an alert and sees the applicant', async ({ make, open }) => {
+  const [hirer, pro] = [await make.hirer({ businessName: 'Sunrise Hostel' }), await make.pro()];
+  const job = await make.job(hirer);
+  const page = await open(hirer, { path: 'jobs' });
+  await expect(card(page, 'job-card')).toContainText('No applicants yet');
+
+  const cook = await open(pro);
+  await card(cook, 'job-card', 'Sunrise Hostel').click();
+  await textbox(cook, 'Your rate (optional)').fill('6,500');
+  await textbox(cook, 'Note (optional)').fill('<b>Rotis</b> & dal');
+  await tap(cook, 'Apply');
+
+  await page.getByRole('alert').filter({ hasText: `Sunita Devi applied for ${job.title}` }).click();
+  await expect(card(page, 'pro-card', 'Sunita Devi')).toContainText(/₹6,500 a month.*<b>Rotis<\/b> & dal/);
+  await expect(shown(cook)).toContainText('Waiting for the hirer’s answer.');
+});
+
+test('check 6: hiring on a one-off job fills it and declines the other applicants', async ({ make, open }) => {
+  const hirer = await make.hirer();
+  const [chosen, other] = [await make.pro({ name: 'Meena Shah' }), await make.pro({ name: 'Anil Kumar' })];
+  const job = await make.job(hirer);
+  for (const pro of [chosen, other]) await apply(pro, job);
+
+  const page = await open(hirer, { path: `jobs/${job.id}/applicants` });
+  await tap(page, 'Shortlist: Meena Shah');
+  await expect(card(page, 'pro-card', 'Meena Shah')).toContainText('Shortlisted');
+  await tap(page, 'Hire: Meena Shah', 'Yes, hire');
+  await expect(card(page, 'hire-card', 'Meena Shah')).toContainText(chosen.phone.slice(-5));
+
+  await tap(page, 'Back');
+  await expect(shown(page).getByText('Filled', { exact: true })).toBeVisible();
+  await expect(card(page, 'pro-card', 'Anil Kumar')).toContainText('Declined');
+  const cook = await open(other, { path: 'applications' });
+  await expect(card(cook, 'application-card')).toContainText('Someone else was hired.');
+});
+
+test('check 7: a completed hire gets four stars, and a second review is rejected', async ({ make, open }) => {
+  const [hirer, pro] = [await make.hirer(), await make.pro()];
+  const hire = await make.hire(hirer, pro);
+  const page = await open(hirer, { path: 'hires' });
+  await tap(page, 'Mark completed', 'Yes, it is completed');
+  await pick(page, '4 stars');
+  await tap(page, 'Post review');
+  await expect(card(page, 'hire-card').getByRole('img', { name: '4 stars' })).toBeVisible();
+
+  const rating = () => hirer.get(`/pros/${pro.id}`);
+  expect(await rating()).toMatchObject({ ratingAvg: 4, ratingCount: 1 });
+  await expect(button(page, 'Write a review')).toBeHidden();
+  await expect(hirer.post(`/hires/${hire.id}/review`, { stars: 1 })).rejects.toMatchObject({ status: 409 });
+
+  await tap(page, 'Your review');
+  await pick(page, '5 stars');
+  await tap(page, 'Save');
+  await expect(card(page, 'hire-card').getByRole('img', { name: '5 stars' })).toBeVisible();
+  expect(await rating()).toMatchObject({ ratingAvg: 5, ratingCount: 1 });
+
+  await tap(page, 'Your review', 'Delete review', 'Yes, delete');
+  await expectToast(page, 'Your review is deleted.');
+  expect(await rating()).toMatchObject({ ratingCount: 0 });
+  await page.goto(`hires/${hire.id}/review`);
+  await expect(shown(page)).toContainText('This hire has already been reviewed.');
+});
+
+const CASES = {
+  chef: { chips: ['Chef', 'Café', 'Sous chef'], title: 'Sous chef: Café', rate: '₹500 a month', regular: true },
+  house_cook: { chips: ['House Cook', 'Part-time', 'Dinner'], title: 'House Cook: Dinner', rate: '₹500 a month', regular: true },
+  party_cook: { chips: ['Party Cook', '30', 'Birthday', 'Tomorrow'], title: 'Party Cook for 30 guests: Birthday', rate: '₹500 a day', maxGuests: 40 },
+  catering: { chips: ['Catering', '200', 'Wedding', 'Buffet', 'Tomorrow'], title: 'Catering for 200 guests: Wedding', rate: '₹500 a plate', maxGuests: 300 },
+};
+
+for (const [category, { chips, title, rate, regular, maxGuests }] of Object.entries(CASES)) {
+  test(`${chips[0]}: post with chips alone, find, apply and hire`, async ({ make, open }) => {
+    const [hirer, pro] = [await make.hirer(), await make.pro({ categories: [category], maxGuests })];
+    const page = await open(hirer, { path: 'post' });
+    await pick(page, ...chips);
+    await tap(page, 'Publish');
+    await expectScreen(page, 'My jobs');
+
+    const cook = await open(pro);
+    await card(cook, 'job-card', title).click();
+    await textbox(cook, 'Your rate (optional)').fill('500');
+    await tap(cook, 'Apply');
+    await expectToast(cook, 'Your application is sent.');
+
+    await card(page, 'job-card', title).click();
+    await tap(page, 'Hire: Sunita Devi', 'Yes, hire', ...(regular ? ['Yes, close it'] : []));
+    await expect(card(page, 'hire-card', title)).toContainText(rate);
+    await expect.poll(async () => (await hirer.get('/jobs/mine')).items[0].status).toBe(regular ? 'closed' : 'filled');
+
+    await tap(cook, 'See hire');
+    await expect(card(cook, 'hire-card', 'Asha Rao')).toContainText(hirer.phone.slice(-5));
+  });
+}
+
+test('applicants are ticked, compared and hired from Compare', async ({ make, open }) => {
+  const hirer = await make.hirer();
+  const job = await make.job(hirer);
+  await apply(await make.pro({ name: 'Meena Shah' }), job, { quotedRate: 6100 });
+  await apply(await make.pro({ name: 'Anil Kumar' }), job, { quotedRate: 7200 });
+
+  const page = await open(hirer, { path: `jobs/${job.id}/applicants` });
+  await pick(page, 'Compare Meena Shah', 'Compare Anil Kumar');
+  await tap(page, 'Compare');
+  await expectScreen(page, 'Compare');
+  await expect(shown(page)).toContainText(/₹6,100.*₹7,200/);
+  await tap(page, 'Hire Meena Shah', 'Yes, hire');
+  await expect(card(page, 'hire-card', 'Meena Shah')).toContainText('₹6,100 a month');
+});
+
+test('an invited professional applies, withdraws, applies again and is declined for good', async ({ make, open }) => {
+  const [hirer, pro] = [await make.hirer(), await make.pro()];
+  const job = await make.job(hirer);
+  const page = await open(hirer, { path: `jobs/${job.id}/applicants` });
+  await tap(page, `Invite Sunita Devi: ${job.title}`);
+  await expectToast(page, 'Sunita Devi is invited to apply.');
+
+  const cook = await open(pro);
+  await expect(cook.getByRole('heading', { name: 'You are invited' })).toBeVisible();
+  await shown(cook).getByText('Asha Rao ·').click();
+  await tap(cook, 'Apply', 'Withdraw', 'Yes, withdraw', 'Apply again');
+  await expect(button(cook, 'Withdraw')).toBeVisible();
+
+  await tap(page, 'Decline: Sunita Devi', 'Yes, decline');
+  await expect(shown(cook)).toContainText('The hirer did not choose you this time.');
+  await expect(cook.getByRole('button', { name: /^Apply/ })).toBeHidden();
+});
+
+test('the board filters by distance, work and date', async ({ make, open }) => {
+  const hirer = await make.hirer();
+  const pro = await make.pro({ km: 0, radiusKm: 5, categories: ['house_cook', 'party_cook'], maxGuests: 30 });
+  const party = { category: 'party_cook', guestCount: 20 };
+  await make.job(hirer, { title: 'Near dinner', ...make.at(1) });
+  await make.job(hirer, { title: 'Near party', ...make.at(3), ...party, startDate: inDays(1) });
+  await make.job(hirer, { title: 'Far party', ...make.at(8), ...party });
+  await make.job(hirer, { title: 'Too big a party', ...party, guestCount: 45 });
+
+  const cook = await open(pro);
+  async function filter(chip, choice, titles) {
+    await tap(cook, chip);
+    await pick(cook, choice);
+    await tap(cook, 'Show jobs');
+    await expect(card(cook, 'job-card')).toHaveCount(titles.length);
+    for (const title of titles) await expect(card(cook, 'job-card', title)).toBeVisible();
+  }
+  await expect(card(cook, 'job-card')).toContainText(['Near dinner', 'Near party']);
+  await filter('Within 5 km', '10 km', ['Near dinner', 'Near party', 'Far party']);
+  await filter('All my work', 'Party Cook', ['Near party', 'Far party']);
+  await filter('Any date', 'Tomorrow', ['Near party']);
+});
+
+test('a direct offer becomes a hire when accepted, and "Hire again" repeats its terms', async ({ make, open }) => {
+  const [hirer, pro] = [await make.hirer(), await make.pro()];
+  const page = await open(hirer, { path: `pros/${pro.id}` });
+  await tap(page, 'Invite to job', 'Make a direct offer');
+  await pick(page, 'Tomorrow');
+  await textbox(page, 'Your offer (optional)').fill('8,000');
+  await tap(page, 'Send offer');
+  await expect(card(page, 'offer-card')).toContainText('₹8,000 a month');
+  await expect(shown(page)).not.toContainText(pro.phone.slice(-5));
+
+  const cook = await open(pro);
+  await tap(cook, 'See the offer', 'Accept', 'Yes, accept');
+  await expect(card(cook, 'hire-card')).toContainText(hirer.phone.slice(-5));
+
+  await tap(page, 'Mark completed', 'Yes, it is completed');
+  await expectScreen(page, 'Review');
+  await tap(page, 'Back', 'Hire again');
+  await expect(textbox(page, 'Your offer (optional)')).toHaveValue('8000');
+  await pick(page, 'Today');
+  await tap(page, 'Send offer', 'Withdraw', 'Yes, withdraw');
+  await expect(card(page, 'offer-card')).toHaveCount(0);
+  expect((await pro.get('/offers')).items.map(({ status }) => status)).toEqual(['withdrawn', 'accepted']);
+});
+
+test('after a cancellation the number is gone, and the job can be reopened, posted again and deleted', async ({ make, open }) => {
+  const [hirer, pro] = [await make.hirer(), await make.pro()];
+  const hire = await make.hire(hirer, pro, { cuisines: ['goan'] });
+  const cook = await open(pro, { path: 'applications' });
+  await tap(cook, 'Hires', 'Cancel hire');
+  await textbox(cook, 'Reason').fill('I am unwell.');
+  await tap(cook, 'Yes, cancel it');
+  await expect(card(cook, 'hire-card')).toContainText('Cancelled by you');
+
+  const page = await open(hirer, { path: 'hires' });
+  await expect(card(page, 'hire-card')).toContainText(/Cancelled by Sunita Devi.*I am unwell\./);
+  await expect(page.getByRole('button', { name: /^Dial/ })).toBeHidden();
+  await tap(page, 'Reopen the job');
+  await expectToast(page, 'The job is open again.');
+
+  await tap(page, 'Post again');
+  await pick(page, 'Tomorrow');
+  await tap(page, 'Publish');
+  await expect(card(page, 'job-card')).toHaveCount(2);
+  await card(page, 'job-card').first().click();
+  await expect(shown(page)).toContainText('No applicants yet');
+  await tap(page, 'Delete', 'Delete job');
+  await expectScreen(page, 'My jobs');
+  await expect(card(page, 'job-card')).toHaveCount(1);
+  expect((await hirer.get('/jobs/mine')).items).toMatchObject([{ id: hire.jobId, status: 'open' }]);
+});
+
+for (const theme of ['light', 'dark']) {
+  test(`axe finds nothing on the hiring screens (${theme})`, async ({ make, open }) => {
+    const hirer = await make.hirer();
+    const pro = await make.pro({ categories: ['house_cook', 'party_cook'], maxGuests: 20 });
+    const job = await make.job(hirer, { recurring: true, budget: 7000, meals: ['dinner'] });
+    const party = await make.job(hirer, { category: 'party_cook', guestCount: 15, title: 'Puja lunch' });
+    await make.job(hirer, { category: 'chef' });
+    await apply(pro, job, { note: 'I live nearby.', quotedRate: 7500 });
+    await apply(await make.pro({ name: 'Anil Kumar' }), job);
+    await make.pro({ name: 'Meena Shah' });
+    await hirer.post(`/jobs/${party.id}/invitations`, { proId: pro.id });
+    await hirer.post('/offers', { proId: pro.id, category: 'house_cook', startDate: inDays(3) });
+    const done = await make.hire(hirer, pro);
+    await hirer.post(`/hires/${done.id}/complete`);
+    await make.hire(hirer, pro);
+
+    const visits = [
+      [hirer, { jobs: 'Puja lunch', post: 'Meals', 'post?category=party_cook&guestCount=60': 'Switch to Catering', [`jobs/${job.id}/applicants`]: 'Meena Shah', [`invite/${pro.id}`]: 'does not take Chef', [`offer/${pro.id}`]: 'Send offer', [`hires/${done.id}/review`]: 'Post review', hires: 'Write a review' }, 'Cancel hire'],
+      [pro, { [`jobs/${party.id}`]: 'Your application', applications: 'Withdraw', hires: 'Accept', board: 'You are invited' }, 'Any date'],
+    ];
+    for (const [person, screens, overlay] of visits) {
+      const page = await open(person, { theme });
+      for (const [path, text] of Object.entries(screens)) {
+        await page.goto(path);
+        await expect(shown(page)).toContainText(text);
+        await expectAccessible(page);
+      }
+      await tap(page, overlay);
+      await expect(page.getByRole('dialog')).toBeVisible();
+      await expectAccessible(page);
+    }
+  });
+}
