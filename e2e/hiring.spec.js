@@ -3,7 +3,10 @@ import { expect, expectAccessible, inDays, test } from './support/index.js';
 
 const apply = (pro, job, input) => pro.post(`/jobs/${job.id}/applications`, input);
 
-test('check 5: a professional applies, and the hirer gets an alert and sees the applicant', async ({ make, open }) => {
+test('check 5: a professional applies, and the hirer gets an alert and sees the applicant', async ({
+  make,
+  open,
+}) => {
   const [hirer, pro] = [await make.hirer({ businessName: 'Sunrise Hostel' }), await make.pro()];
   const job = await make.job(hirer);
   const page = await open(hirer, { path: 'jobs' });
@@ -15,12 +18,18 @@ test('check 5: a professional applies, and the hirer gets an alert and sees the 
   await textbox(cook, 'Note (optional)').fill('<b>Rotis</b> & dal');
   await tap(cook, 'Apply');
 
-  await page.getByRole('alert').filter({ hasText: `Sunita Devi applied for ${job.title}` }).click();
+  await page
+    .getByRole('alert')
+    .filter({ hasText: `Sunita Devi applied for “${job.title}”` })
+    .click();
   await expect(card(page, 'pro-card', 'Sunita Devi')).toContainText(/₹6,500 a month.*<b>Rotis<\/b> & dal/);
   await expect(shown(cook)).toContainText('Waiting for the hirer’s answer.');
 });
 
-test('check 6: hiring on a one-off job fills it and declines the other applicants', async ({ make, open }) => {
+test('check 6: hiring on a one-off job fills it and declines the other applicants', async ({
+  make,
+  open,
+}) => {
   const hirer = await make.hirer();
   const [chosen, other] = [await make.pro({ name: 'Meena Shah' }), await make.pro({ name: 'Anil Kumar' })];
   const job = await make.job(hirer);
@@ -67,10 +76,30 @@ test('check 7: a completed hire gets four stars, and a second review is rejected
 });
 
 const CASES = {
-  chef: { chips: ['Chef', 'Café', 'Sous chef'], title: 'Sous chef: Café', rate: '₹500 a month', regular: true },
-  house_cook: { chips: ['House Cook', 'Part-time', 'Dinner'], title: 'House Cook: Dinner', rate: '₹500 a month', regular: true },
-  party_cook: { chips: ['Party Cook', '30', 'Birthday', 'Tomorrow'], title: 'Party Cook for 30 guests: Birthday', rate: '₹500 a day', maxGuests: 40 },
-  catering: { chips: ['Catering', '200', 'Wedding', 'Buffet', 'Tomorrow'], title: 'Catering for 200 guests: Wedding', rate: '₹500 a plate', maxGuests: 300 },
+  chef: {
+    chips: ['Chef', 'Café', 'Sous chef'],
+    title: 'Sous chef: Café',
+    rate: '₹500 a month',
+    regular: true,
+  },
+  house_cook: {
+    chips: ['House Cook', 'Part-time', 'Dinner'],
+    title: 'House Cook: Dinner',
+    rate: '₹500 a month',
+    regular: true,
+  },
+  party_cook: {
+    chips: ['Party Cook', '30', 'Birthday', 'Tomorrow'],
+    title: 'Party Cook for 30 guests: Birthday',
+    rate: '₹500 a day',
+    maxGuests: 40,
+  },
+  catering: {
+    chips: ['Catering', '200', 'Wedding', 'Buffet', 'Tomorrow'],
+    title: 'Catering for 200 guests: Wedding',
+    rate: '₹500 a plate',
+    maxGuests: 300,
+  },
 };
 
 for (const [category, { chips, title, rate, regular, maxGuests }] of Object.entries(CASES)) {
@@ -90,7 +119,9 @@ for (const [category, { chips, title, rate, regular, maxGuests }] of Object.entr
     await card(page, 'job-card', title).click();
     await tap(page, 'Hire: Sunita Devi', 'Yes, hire', ...(regular ? ['Yes, close it'] : []));
     await expect(card(page, 'hire-card', title)).toContainText(rate);
-    await expect.poll(async () => (await hirer.get('/jobs/mine')).items[0].status).toBe(regular ? 'closed' : 'filled');
+    await expect
+      .poll(async () => (await hirer.get('/jobs/mine')).items[0].status)
+      .toBe(regular ? 'closed' : 'filled');
 
     await tap(cook, 'See hire');
     await expect(card(cook, 'hire-card', 'Asha Rao')).toContainText(hirer.phone.slice(-5));
@@ -112,7 +143,10 @@ test('applicants are ticked, compared and hired from Compare', async ({ make, op
   await expect(card(page, 'hire-card', 'Meena Shah')).toContainText('₹6,100 a month');
 });
 
-test('an invited professional applies, withdraws, applies again and is declined for good', async ({ make, open }) => {
+test('an invited professional applies, withdraws, applies again and is declined for good', async ({
+  make,
+  open,
+}) => {
   const [hirer, pro] = [await make.hirer(), await make.pro()];
   const job = await make.job(hirer);
   const page = await open(hirer, { path: `jobs/${job.id}/applicants` });
@@ -153,7 +187,10 @@ test('the board filters by distance, work and date', async ({ make, open }) => {
   await filter('Any date', 'Tomorrow', ['Near party']);
 });
 
-test('a direct offer becomes a hire when accepted, and "Hire again" repeats its terms', async ({ make, open }) => {
+test('a direct offer becomes a hire when accepted, and "Hire again" repeats its terms', async ({
+  make,
+  open,
+}) => {
   const [hirer, pro] = [await make.hirer(), await make.pro()];
   const page = await open(hirer, { path: `pros/${pro.id}` });
   await tap(page, 'Invite to job', 'Make a direct offer');
@@ -177,7 +214,10 @@ test('a direct offer becomes a hire when accepted, and "Hire again" repeats its 
   expect((await pro.get('/offers')).items.map(({ status }) => status)).toEqual(['withdrawn', 'accepted']);
 });
 
-test('after a cancellation the number is gone, and the job can be reopened, posted again and deleted', async ({ make, open }) => {
+test('after a cancellation the number is gone, and the job can be reopened, posted again and deleted', async ({
+  make,
+  open,
+}) => {
   const [hirer, pro] = [await make.hirer(), await make.pro()];
   const hire = await make.hire(hirer, pro, { cuisines: ['goan'] });
   const cook = await open(pro, { path: 'applications' });
@@ -221,8 +261,30 @@ for (const theme of ['light', 'dark']) {
     await make.hire(hirer, pro);
 
     const visits = [
-      [hirer, { jobs: 'Puja lunch', post: 'Meals', 'post?category=party_cook&guestCount=60': 'Switch to Catering', [`jobs/${job.id}/applicants`]: 'Meena Shah', [`invite/${pro.id}`]: 'does not take Chef', [`offer/${pro.id}`]: 'Send offer', [`hires/${done.id}/review`]: 'Post review', hires: 'Write a review' }, 'Cancel hire'],
-      [pro, { [`jobs/${party.id}`]: 'Your application', applications: 'Withdraw', hires: 'Accept', board: 'You are invited' }, 'Any date'],
+      [
+        hirer,
+        {
+          jobs: 'Puja lunch',
+          post: 'Meals',
+          'post?category=party_cook&guestCount=60': 'Switch to Catering',
+          [`jobs/${job.id}/applicants`]: 'Meena Shah',
+          [`invite/${pro.id}`]: 'does not take Chef',
+          [`offer/${pro.id}`]: 'Send offer',
+          [`hires/${done.id}/review`]: 'Post review',
+          hires: 'Write a review',
+        },
+        'Cancel hire',
+      ],
+      [
+        pro,
+        {
+          [`jobs/${party.id}`]: 'Your application',
+          applications: 'Withdraw',
+          hires: 'Accept',
+          board: 'You are invited',
+        },
+        'Any date',
+      ],
     ];
     for (const [person, screens, overlay] of visits) {
       const page = await open(person, { theme });

@@ -1,11 +1,24 @@
-import { button, card, expectScreen, expectToast, openTab, pick, shown, tap, textbox } from './support/hiring.js';
+import {
+  button,
+  card,
+  expectScreen,
+  expectToast,
+  openTab,
+  pick,
+  shown,
+  tap,
+  textbox,
+} from './support/hiring.js';
 import { expect, newPhone, test } from './support/index.js';
 import { introduce, signIn } from './support/sign-up.js';
 
 // Far from every other test's people.
 const LOCALITY = 'Gangtok';
 
-test('a hirer and a cook go from sign-up to a review, and it is all there after a restart', async ({ open, server }) => {
+test('a hirer and a cook go from sign-up to a review, and it is all there after a restart', async ({
+  open,
+  server,
+}) => {
   test.slow();
 
   async function signUp(role, name) {
@@ -55,7 +68,14 @@ test('a hirer and a cook go from sign-up to a review, and it is all there after 
 
   await test.step('hire, complete and review', async () => {
     await card(hirer, 'job-card', '1 applicant').click();
-    await tap(hirer, 'Hire: Lakshmi Iyer', 'Yes, hire', 'Yes, close it', 'Mark completed', 'Yes, it is completed');
+    await tap(
+      hirer,
+      'Hire: Lakshmi Iyer',
+      'Yes, hire',
+      'Yes, close it',
+      'Mark completed',
+      'Yes, it is completed',
+    );
     await pick(hirer, '4 stars');
     await textbox(hirer, 'A few words (optional)').fill('Always on time.');
     await tap(hirer, 'Post review');

@@ -4,14 +4,19 @@ import { expect, inDays, test } from './support/index.js';
 
 const jobsOf = async (hirer) => (await hirer.get('/jobs/mine')).items;
 
-test('check 2: a Party Cook job for 60 guests is blocked, and Catering is suggested', async ({ make, open }) => {
+test('check 2: a Party Cook job for 60 guests is blocked, and Catering is suggested', async ({
+  make,
+  open,
+}) => {
   const hirer = await make.hirer();
   const page = await open(hirer, { path: 'jobs' });
   await tap(page, 'Post a requirement');
   await pick(page, 'Party Cook', 'Tomorrow');
   await textbox(page, 'Guests').fill(' 60 ');
 
-  await expect(page.getByText('A Party Cook serves up to 50 guests. For 60, you need Catering.')).toBeVisible();
+  await expect(
+    page.getByText('A Party Cook serves up to 50 guests. For 60, you need Catering.'),
+  ).toBeVisible();
   await expect(button(page, 'Publish')).toBeDisabled();
   expect(await jobsOf(hirer)).toEqual([]);
 
@@ -20,15 +25,48 @@ test('check 2: a Party Cook job for 60 guests is blocked, and Catering is sugges
 });
 
 const WORDS = {
-  en: { guests: 'Guests', title: 'Title', budget: 'Budget (optional)', publish: 'Publish', save: 'Save', edit: 'Edit', myJobs: 'My jobs', chips: ['Puja', 'Jain', 'Tomorrow', 'Evening'], catering: 'Switch to Catering', party_cook: 'Switch to Party Cook', askedAgain: '₹4,000 a day does not carry over' },
-  hi: { guests: 'मेहमान', title: 'शीर्षक', budget: 'बजट (चाहें तो)', publish: 'पोस्ट करें', save: 'सेव करें', edit: 'बदलें', myJobs: 'मेरे काम', chips: ['पूजा', 'जैन', 'कल', 'शाम'], catering: 'केटरिंग में बदलें', party_cook: 'पार्टी कुक में बदलें', askedAgain: '₹4,000 प्रति दिन' },
+  en: {
+    guests: 'Guests',
+    title: 'Title',
+    budget: 'Budget (optional)',
+    publish: 'Publish',
+    save: 'Save',
+    edit: 'Edit',
+    myJobs: 'My jobs',
+    chips: ['Puja', 'Jain', 'Tomorrow', 'Evening'],
+    catering: 'Switch to Catering',
+    party_cook: 'Switch to Party Cook',
+    askedAgain: '₹4,000 a day does not carry over',
+  },
+  hi: {
+    guests: 'मेहमान',
+    title: 'शीर्षक',
+    budget: 'बजट (चाहें तो)',
+    publish: 'पोस्ट करें',
+    save: 'सेव करें',
+    edit: 'बदलें',
+    myJobs: 'मेरे काम',
+    chips: ['पूजा', 'जैन', 'कल', 'शाम'],
+    catering: 'केटरिंग में बदलें',
+    party_cook: 'पार्टी कुक में बदलें',
+    askedAgain: '₹4,000 प्रति दिन',
+  },
 };
 
 for (const [language, words] of Object.entries(WORDS)) {
-  test(`the switch goes both ways on new and edited jobs, and keeps what was typed (${language})`, async ({ make, open }) => {
+  test(`the switch goes both ways on new and edited jobs, and keeps what was typed (${language})`, async ({
+    make,
+    open,
+  }) => {
     const hirer = await make.hirer();
     const page = await open(hirer, { path: 'post?category=catering', language, width: 360 });
-    const kept = { title: 'दादी की पूजा', occasion: 'puja', menuType: 'jain', startTime: '17:00', startDate: inDays(1) };
+    const kept = {
+      title: 'दादी की पूजा',
+      occasion: 'puja',
+      menuType: 'jain',
+      startTime: '17:00',
+      startDate: inDays(1),
+    };
 
     async function cross(guests, category, saveButton) {
       await textbox(page, words.guests).fill(guests);
@@ -78,7 +116,9 @@ test('an edit shows whom it rules out before saving, and they are told why', asy
   const page = await open(hirer, { path: `post?id=${job.id}` });
   await pick(page, '40');
   await tap(page, 'Save');
-  await expect(page.getByRole('dialog')).toContainText(/This ends 1 application\s*Meena Shah: There are more guests/);
+  await expect(page.getByRole('dialog')).toContainText(
+    /This ends 1 application\s*Meena Shah: There are more guests/,
+  );
   expect((await hirer.get(`/jobs/${job.id}`)).guestCount).toBe(20);
 
   await tap(page, 'Save anyway');
@@ -89,14 +129,19 @@ test('an edit shows whom it rules out before saving, and they are told why', asy
 
 test('a search becomes a job in one tap, with the usual rates nearby', async ({ make, open }) => {
   const hirer = await make.hirer();
-  for (const ratePerPlate of [400, 500, 600, 700, 800]) await make.pro({ categories: ['catering'], maxGuests: 500, ratePerPlate });
-  const page = await open(hirer, { path: `search?category=catering&guestCount=120&menuType=veg&date=${inDays(9)}` });
+  for (const ratePerPlate of [400, 500, 600, 700, 800])
+    await make.pro({ categories: ['catering'], maxGuests: 500, ratePerPlate });
+  const page = await open(hirer, {
+    path: `search?category=catering&guestCount=120&menuType=veg&date=${inDays(9)}`,
+  });
   await tap(page, 'Post as a job');
 
   await expect(shown(page)).toContainText('Usual nearby for Catering: ₹500–₹700 a plate');
   await tap(page, 'Publish');
   await expectScreen(page, 'My jobs');
-  expect(await jobsOf(hirer)).toMatchObject([{ category: 'catering', guestCount: 120, menuType: 'veg', startDate: inDays(9) }]);
+  expect(await jobsOf(hirer)).toMatchObject([
+    { category: 'catering', guestCount: 120, menuType: 'veg', startDate: inDays(9) },
+  ]);
 });
 
 test('offline, posting and applying keep the draft and go on the next tap', async ({ make, open }) => {
@@ -153,7 +198,10 @@ test('leaving a half-written job asks first', async ({ make, open }) => {
 });
 
 for (const timezoneId of ['America/Los_Angeles', 'Pacific/Kiritimati']) {
-  test(`a date picked in ${timezoneId} is that date in India, where yesterday is past at 00:10`, async ({ make, open }) => {
+  test(`a date picked in ${timezoneId} is that date in India, where yesterday is past at 00:10`, async ({
+    make,
+    open,
+  }) => {
     const hirer = await make.hirer();
     // A Monday still to come, so that the server's clock agrees.
     const monday = inDays(15 - weekdayOf(istDate(Date.now())));

@@ -24,6 +24,8 @@ export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 /** The card with this test id, on the screen on show, that holds `text`. */
 export const card = (page, testId, text = '') => shown(page).getByTestId(testId).filter({ hasText: text });
 
-export const expectScreen = (page, name) => expect(page.getByRole('heading', { name, exact: true, level: 1 })).toBeVisible();
+export const expectScreen = (page, name) =>
+  expect(page.getByRole('heading', { name, exact: true, level: 1 })).toBeVisible();
 
-export const expectToast = (page, text) => expect(page.getByRole('alert').filter({ hasText: text })).toBeVisible();
+export const expectToast = (page, text) =>
+  expect(page.getByRole('alert').filter({ hasText: text })).toBeVisible();

@@ -39,24 +39,24 @@ export const invitationInput = z.object({ proId: field.id });
 export const invitation = z.object({ jobId: z.string(), proId: z.string() });
 
 export const offerFields = z.object({
-      proId: field.id,
-      category: field.category,
-      startDate: field.date,
-      guestCount: field.typedCount,
-      menuType: field.optional(field.oneOf(MENU_TYPES)),
-      rate: field.optional(field.amount),
-      rateUnit: field.optional(field.unit),
-      note,
-    });
+  proId: field.id,
+  category: field.category,
+  startDate: field.date,
+  guestCount: field.typedCount,
+  menuType: field.optional(field.oneOf(MENU_TYPES)),
+  rate: field.optional(field.amount),
+  rateUnit: field.optional(field.unit),
+  note,
+});
 
 export const offerInput = field.dropping(
   unusedJobFields,
   offerFields.check(
-      field.across((offer) => ({
-        guestCount: guestProblem(offer.category, offer.guestCount),
-        rate: unitProblem(offer.category, offer.rate, offer.rateUnit),
-      })),
-    ),
+    field.across((offer) => ({
+      guestCount: guestProblem(offer.category, offer.guestCount),
+      rate: unitProblem(offer.category, offer.rate, offer.rateUnit),
+    })),
+  ),
 );
 
 const terms = {

@@ -3,7 +3,8 @@ import {
   guestProblem,
   isEvent,
   LIMITS,
-  offerFields, offerInput,
+  offerFields,
+  offerInput,
   rateFor,
   readNumber,
 } from '@cook/rules';

@@ -8,11 +8,17 @@ const daysAgo = (days) => daysAfter(Date.now(), -days).toISOString();
 
 const COMPLETED = { ...HIRE, status: 'completed', completedAt: daysAgo(9), endedBy: 'hirer' };
 
-const openHires = (as, hire, replies) => renderApp({ as, screen: 'Hires', replies: { 'GET /hires': pageOf(hire ? [hire] : []), ...replies } });
+const openHires = (as, hire, replies) =>
+  renderApp({ as, screen: 'Hires', replies: { 'GET /hires': pageOf(hire ? [hire] : []), ...replies } });
 
 function openReview(ageInDays) {
   const review = { id: 'review', stars: 4, text: 'Always on time.', createdAt: daysAgo(ageInDays) };
-  return renderApp({ as: HIRER, screen: 'Review', params: { id: HIRE.id }, replies: { 'GET /hires/:id': { ...COMPLETED, review } } });
+  return renderApp({
+    as: HIRER,
+    screen: 'Review',
+    params: { id: HIRE.id },
+    replies: { 'GET /hires/:id': { ...COMPLETED, review } },
+  });
 }
 
 test('a shared number goes to the phone’s dialler', async () => {
@@ -48,7 +54,9 @@ test('a professional cannot complete a hire, and is told that leaving started wo
 test('a hire of someone who has left is a bare record, with no way to reach them', async () => {
   await openHires(HIRER, { ...COMPLETED, pro: FORMER, proId: null });
   expect(await screen.findByText('Former user')).toBeOnTheScreen();
-  expect([/^Chat/, /^Dial/, 'Hire again', 'Write a review', 'Post again'].filter(buttonNamed)).toEqual(['Post again']);
+  expect([/^Chat/, /^Dial/, 'Hire again', 'Write a review', 'Post again'].filter(buttonNamed)).toEqual([
+    'Post again',
+  ]);
 });
 
 test.each([
@@ -61,8 +69,19 @@ test.each([
 });
 
 test('an offer that the professional does not fit says why, and cannot be sent', async () => {
-  const pro = { ...APPLICANT.pro, categories: ['party_cook'], maxGuests: 30, favourite: false, canCall: false };
-  const server = await renderApp({ as: HIRER, screen: 'Offer', params: { proId: PRO.id }, replies: { 'GET /pros/:id': pro } });
+  const pro = {
+    ...APPLICANT.pro,
+    categories: ['party_cook'],
+    maxGuests: 30,
+    favourite: false,
+    canCall: false,
+  };
+  const server = await renderApp({
+    as: HIRER,
+    screen: 'Offer',
+    params: { proId: PRO.id },
+    replies: { 'GET /pros/:id': pro },
+  });
   await type('Guests', '40');
   expect(screen.getByText('Lakshmi Iyer does not cook for as many as 40 guests.')).toBeOnTheScreen();
   expect(buttonNamed('Send offer')).toBeDisabled();
@@ -71,7 +90,9 @@ test('an offer that the professional does not fit says why, and cannot be sent',
   await tap('Tomorrow', 'radio');
   await tap('Send offer');
   await screen.findByText('Your offer is sent to Lakshmi Iyer.');
-  expect(server.sent('POST /offers')).toMatchObject([{ body: { proId: PRO.id, category: 'party_cook', guestCount: 30 } }]);
+  expect(server.sent('POST /offers')).toMatchObject([
+    { body: { proId: PRO.id, category: 'party_cook', guestCount: 30 } },
+  ]);
 });
 
 test('a review can be edited on its sixth day', async () => {

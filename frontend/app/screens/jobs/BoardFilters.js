@@ -27,11 +27,7 @@ export function BoardFilters({ profile, filters, onChange }) {
         className="grow-0"
         contentContainerClassName="gap-1.5 px-4 pb-1"
       >
-        <Chip
-          selected
-          label={t('jobs.board.within', { distance: radiusKm })}
-          onPress={show}
-        />
+        <Chip selected label={t('jobs.board.within', { distance: radiusKm })} onPress={show} />
         <Chip
           selected={Boolean(date)}
           label={date ? formatDate(date) : t('jobs.board.anyDate')}

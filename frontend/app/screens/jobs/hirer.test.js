@@ -12,7 +12,9 @@ const openApplicants = (job, applicants = [APPLICANT], replies) =>
   });
 
 test('My Jobs lists one status at a time, and asks a newcomer to post', async () => {
-  const replies = { 'GET /jobs/mine': ({ query }) => pageOf(query.status === 'filled' ? [{ ...JOB, status: 'filled' }] : []) };
+  const replies = {
+    'GET /jobs/mine': ({ query }) => pageOf(query.status === 'filled' ? [{ ...JOB, status: 'filled' }] : []),
+  };
   await renderApp({ as: HIRER, screen: 'MyJobs', replies });
   expect(await screen.findByText('Post your first requirement.')).toBeOnTheScreen();
 
@@ -28,14 +30,20 @@ test.each([
 ])('an applicant who is %s has only the moves that the rules allow', async (status, endReason, moves) => {
   await openApplicants(JOB, [{ ...APPLICANT, status, endReason }]);
   await screen.findByText(PRO.name);
-  expect(['Decline', 'Shortlist', 'Hire'].filter((move) => buttonNamed(`${move}: ${PRO.name}`))).toEqual(moves);
+  expect(['Decline', 'Shortlist', 'Hire'].filter((move) => buttonNamed(`${move}: ${PRO.name}`))).toEqual(
+    moves,
+  );
 });
 
 test.each([
   ['an open job', JOB, ['Edit', 'Close job', 'Delete']],
   ['a closed regular job', { ...JOB, status: 'closed' }, ['Reopen', 'Delete']],
   ['a filled event', { ...PARTY_JOB, status: 'filled', hireCount: 1 }, ['Post again', 'Close job', 'Delete']],
-  ['an event whose hire was cancelled', { ...PARTY_JOB, status: 'filled' }, ['Reopen', 'Close job', 'Delete']],
+  [
+    'an event whose hire was cancelled',
+    { ...PARTY_JOB, status: 'filled' },
+    ['Reopen', 'Close job', 'Delete'],
+  ],
   ['a past event', { ...PARTY_JOB, status: 'closed', startDate: '2026-01-05' }, ['Post again', 'Delete']],
 ])('%s offers what can be done to it', async (_kind, job, actions) => {
   await openApplicants(job);
@@ -73,9 +81,18 @@ test('a deleted job’s link says that it is gone', async () => {
 test('Invite offers the jobs that fit, and says why another does not', async () => {
   const pro = { ...APPLICANT.pro, favourite: false, canCall: false };
   const jobs = pageOf([JOB, { ...PARTY_JOB, id: 'party' }]);
-  const server = await renderApp({ as: HIRER, screen: 'Invite', params: { proId: PRO.id }, replies: { 'GET /pros/:id': pro, 'GET /jobs/mine': jobs } });
+  const server = await renderApp({
+    as: HIRER,
+    screen: 'Invite',
+    params: { proId: PRO.id },
+    replies: { 'GET /pros/:id': pro, 'GET /jobs/mine': jobs },
+  });
   expect(await screen.findByText('Lakshmi Iyer does not take Party Cook work.')).toBeOnTheScreen();
 
   await tap(`Invite ${PRO.name}: ${JOB.title}`);
-  await waitFor(() => expect(server.sent('POST /jobs/:id/invitations')).toMatchObject([{ params: { id: JOB.id }, body: { proId: PRO.id } }]));
+  await waitFor(() =>
+    expect(server.sent('POST /jobs/:id/invitations')).toMatchObject([
+      { params: { id: JOB.id }, body: { proId: PRO.id } },
+    ]),
+  );
 });

@@ -3,13 +3,18 @@ import { Linking, Platform } from 'react-native';
 import { pageOf, PRO, renderApp, screen, tap, type } from '../../../test';
 import { APPLICATION, JOB, OFFER, PARTY_JOB } from '../../../test/jobs';
 
-const openJob = (job) => renderApp({ as: PRO, screen: 'JobDetail', params: { id: job.id }, replies: { 'GET /jobs/:id': job } });
+const openJob = (job) =>
+  renderApp({ as: PRO, screen: 'JobDetail', params: { id: job.id }, replies: { 'GET /jobs/:id': job } });
 
 const openApplications = (applications) =>
   renderApp({
     as: PRO,
     screen: 'Applications',
-    replies: { 'GET /applications': pageOf(applications.map((application) => ({ job: JOB, category: JOB.category, ...application }))) },
+    replies: {
+      'GET /applications': pageOf(
+        applications.map((application) => ({ job: JOB, category: JOB.category, ...application })),
+      ),
+    },
   });
 
 test('an empty board offers to look farther', async () => {
@@ -21,7 +26,10 @@ test('an empty board offers to look farther', async () => {
 });
 
 test('offers and invitations are on the first screen', async () => {
-  await renderApp({ as: PRO, replies: { 'GET /offers': pageOf([OFFER]), 'GET /jobs/invited': pageOf([JOB]) } });
+  await renderApp({
+    as: PRO,
+    replies: { 'GET /offers': pageOf([OFFER]), 'GET /jobs/invited': pageOf([JOB]) },
+  });
   expect(await screen.findByText('Someone has offered you work.')).toBeOnTheScreen();
   expect(await screen.findByText(JOB.title)).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'Applications, 1 new' })).toBeOnTheScreen();
@@ -39,13 +47,23 @@ test('an application carries its quote with a unit, and no phone number', async 
   await type('Note (optional)', 'I bring a helper.');
   await tap('Apply');
   await screen.findByText('Your application is sent.');
-  expect(server.sent('POST /jobs/:id/applications')).toMatchObject([{ body: { quotedRate: 350, quotedUnit: 'plate', note: 'I bring a helper.' } }]);
+  expect(server.sent('POST /jobs/:id/applications')).toMatchObject([
+    { body: { quotedRate: 350, quotedUnit: 'plate', note: 'I bring a helper.' } },
+  ]);
 });
 
 test.each([
-  ['too many guests', { misfit: 'unfit_guests' }, 'You cannot apply, as 40 guests is more than your profile allows.'],
+  [
+    'too many guests',
+    { misfit: 'unfit_guests' },
+    'You cannot apply, as 40 guests is more than your profile allows.',
+  ],
   ['a closed job', { status: 'closed', invited: true }, 'This job is no longer open.'],
-  ['a decline', { application: { id: APPLICATION.id, status: 'declined', endReason: 'by_hirer' } }, 'The hirer did not choose you this time.'],
+  [
+    'a decline',
+    { application: { id: APPLICATION.id, status: 'declined', endReason: 'by_hirer' } },
+    'The hirer did not choose you this time.',
+  ],
 ])('with %s there is a reason in place of Apply', async (_case, changes, reason) => {
   await openJob({ ...PARTY_JOB, ...changes });
   expect(await screen.findByText(reason)).toBeOnTheScreen();
@@ -61,7 +79,15 @@ test('whoever is hired gets the way there from the phone’s maps app', async ()
 });
 
 test('every way an application can end is put in words, even once its job is gone', async () => {
-  await openApplications(END_REASONS.map((endReason) => ({ ...APPLICATION, id: endReason, status: 'declined', endReason, job: null })));
+  await openApplications(
+    END_REASONS.map((endReason) => ({
+      ...APPLICATION,
+      id: endReason,
+      status: 'declined',
+      endReason,
+      job: null,
+    })),
+  );
   expect(await screen.findByText('Someone else was hired.')).toBeOnTheScreen();
   expect(screen.queryByText(/missing/)).toBeNull();
   expect(screen.queryByRole('button', { name: 'Withdraw' })).toBeNull();

@@ -1,5 +1,17 @@
 import { dateAfter, istDate } from '@cook/rules';
-import { act, HIRER, NO_REPLY, PRO, refuse, renderApp, screen, setOnline, tap, type, waitFor } from '../../../../test';
+import {
+  act,
+  HIRER,
+  NO_REPLY,
+  PRO,
+  refuse,
+  renderApp,
+  screen,
+  setOnline,
+  tap,
+  type,
+  waitFor,
+} from '../../../../test';
 import { APPLICATION, JOB, NEXT_WEEK, PARTY_JOB } from '../../../../test/jobs';
 import { goTo } from '../../../navigation/goTo';
 
@@ -35,12 +47,28 @@ test('a business starts on Chef, and is asked for its venue and level', async ()
   await tap('Evening', 'radio');
   expect(screen.queryByText('Meals')).toBeNull();
 
-  expect(await publish(server)).toMatchObject({ category: 'chef', title: 'Sous chef: Café', startTime: '17:00', endTime: '21:00' });
+  expect(await publish(server)).toMatchObject({
+    category: 'chef',
+    title: 'Sous chef: Café',
+    startTime: '17:00',
+    endTime: '21:00',
+  });
 });
 
 test('a link’s params fill the form, and those that make no sense are left out', async () => {
-  const server = await openForm({ category: 'house_cook', weekdays: '1,3', meals: 'dinner', cuisines: 'martian', budget: 'lots' });
-  expect(await publish(server)).toMatchObject({ weekdays: [1, 3], meals: ['dinner'], cuisines: [], budget: null });
+  const server = await openForm({
+    category: 'house_cook',
+    weekdays: '1,3',
+    meals: 'dinner',
+    cuisines: 'martian',
+    budget: 'lots',
+  });
+  expect(await publish(server)).toMatchObject({
+    weekdays: [1, 3],
+    meals: ['dinner'],
+    cuisines: [],
+    budget: null,
+  });
   expect(await screen.findByRole('heading', { name: 'My jobs' })).toBeOnTheScreen();
 });
 
@@ -74,7 +102,12 @@ test('stepping past 50 guests blocks saving, and the switch asks again for a bud
 
   await type(BUDGET, '५००');
   expect(screen.getByText('For 55 guests, about ₹27,500')).toBeOnTheScreen();
-  expect(await publish(server)).toMatchObject({ category: 'catering', title: 'Catering for 55 guests', budget: 500, budgetUnit: 'plate' });
+  expect(await publish(server)).toMatchObject({
+    category: 'catering',
+    title: 'Catering for 55 guests',
+    budget: 500,
+    budgetUnit: 'plate',
+  });
 });
 
 test('a budget that was set aside comes back with its category, or can be left out', async () => {
@@ -92,7 +125,12 @@ test('a budget that was set aside comes back with its category, or can be left o
 test('what is left over from an event never reaches a House Cook job', async () => {
   const server = await openForm({ ...PARTY, occasion: 'puja' });
   await tap('House Cook', 'radio');
-  expect(await publish(server)).toMatchObject({ title: 'House Cook wanted', guestCount: null, occasion: null, recurring: true });
+  expect(await publish(server)).toMatchObject({
+    title: 'House Cook wanted',
+    guestCount: null,
+    occasion: null,
+    recurring: true,
+  });
 });
 
 test('a title is counted as a reader counts it', async () => {
@@ -108,7 +146,10 @@ test('a title is counted as a reader counts it', async () => {
 
 test('an edit names the applications it would end, and saves only on a yes', async () => {
   const ending = [{ applicationId: APPLICATION.id, name: PRO.name, reason: 'unfit_menu' }];
-  const server = await openForm({ id: JOB.id }, { replies: { 'GET /jobs/:id': PARTY_JOB, 'POST /jobs/:id/preview': { ending } } });
+  const server = await openForm(
+    { id: JOB.id },
+    { replies: { 'GET /jobs/:id': PARTY_JOB, 'POST /jobs/:id/preview': { ending } } },
+  );
   await tap('Jain', 'radio');
   await tap('Save');
   expect(await screen.findByText(/Lakshmi Iyer: This menu is not on the profile/)).toBeOnTheScreen();
@@ -118,7 +159,12 @@ test('an edit names the applications it would end, and saves only on a yes', asy
   await tap('Save');
   await tap('Save anyway');
   await screen.findByText('Saved');
-  expect(server.sent('PUT /jobs/:id')[0].body).toMatchObject({ title: PARTY_JOB.title, menuType: 'jain', budget: 4000, budgetUnit: 'day' });
+  expect(server.sent('PUT /jobs/:id')[0].body).toMatchObject({
+    title: PARTY_JOB.title,
+    menuType: 'jain',
+    budget: 4000,
+    budgetUnit: 'day',
+  });
 });
 
 test('an edit starts from the server’s job, not from a stored copy', async () => {
@@ -132,7 +178,10 @@ test('an edit starts from the server’s job, not from a stored copy', async () 
 });
 
 test('a regular job that began long ago can still be edited', async () => {
-  const server = await openForm({ id: JOB.id }, { replies: { 'GET /jobs/:id': { ...JOB, startDate: '2026-01-05' } } });
+  const server = await openForm(
+    { id: JOB.id },
+    { replies: { 'GET /jobs/:id': { ...JOB, startDate: '2026-01-05' } } },
+  );
   await tap('Save');
   await screen.findByText('Saved');
   expect(server.sent('PUT /jobs/:id')[0].body.startDate).toBe('2026-01-05');
@@ -150,13 +199,19 @@ test('a copy of an event asks for its new date', async () => {
   await tap('Publish');
   expect(await screen.findByText('This is needed.')).toBeOnTheScreen();
   await tap('Today', 'radio');
-  expect(await publish(server)).toMatchObject({ title: PARTY_JOB.title, guestCount: 40, startDate: istDate(Date.now()) });
+  expect(await publish(server)).toMatchObject({
+    title: PARTY_JOB.title,
+    guestCount: 40,
+    startDate: istDate(Date.now()),
+  });
 });
 
 test('a job posted from an invitation invites that professional', async () => {
   const server = await openForm({ inviteId: PRO.id });
   await publish(server);
-  await waitFor(() => expect(server.sent('POST /jobs/:id/invitations')).toMatchObject([{ body: { proId: PRO.id } }]));
+  await waitFor(() =>
+    expect(server.sent('POST /jobs/:id/invitations')).toMatchObject([{ body: { proId: PRO.id } }]),
+  );
 });
 
 test('the draft outlives being offline, a lost reply and a refusal', async () => {

@@ -62,7 +62,13 @@ function WhenCard({ form }) {
 
   return (
     <Card icon="calendar" title={t('jobs.form.when')}>
-      <ChipGroup halves name={t('jobs.when.kind')} options={kinds} value={recurring} onChange={(next) => changeRecurring(form, next)} />
+      <ChipGroup
+        halves
+        name={t('jobs.when.kind')}
+        options={kinds}
+        value={recurring}
+        onChange={(next) => changeRecurring(form, next)}
+      />
       {recurring ? (
         <WeekdayPicker
           label={t('jobs.when.days')}
