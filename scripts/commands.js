@@ -2,8 +2,8 @@
 import { buildPhones, buildWeb } from './build.js';
 import { installBackend, installEverything } from './install.js';
 import { openToNetwork, startExpo } from './phone.js';
-import { announce } from './shell.js';
-import { runSuites } from './suites.js';
+import { announce, inRoot } from './shell.js';
+import { nodeTest, runSuites } from './suites.js';
 
 /** A step from a module that can be loaded only after the install. */
 const later = (file, name) => async (args) => (await import(file))[name](args);
@@ -29,6 +29,7 @@ const COMMANDS = {
   restore: [installBackend, later('../backend/backup/commands.js', 'restoreCommand')],
   test: [...EVERYTHING, runSuites],
   'test:cluster': [...EVERYTHING, later('./cluster.js', 'runClusterTests')],
+  'test:package': [installBackend, () => nodeTest([inRoot('scripts', 'package.check.js')])],
 };
 
 export async function runCommand([command = 'start', ...args]) {

@@ -1,0 +1,35 @@
+import sharp from 'sharp';
+import { inDays } from '../remote-people.js';
+
+export const plainPicture = (background, side = 64) =>
+  sharp({ create: { width: side, height: side, channels: 3, background } })
+    .jpeg()
+    .toBuffer();
+
+/** A hirer and a professional use each part of the product once, which leaves rows in every table. */
+export async function tryEveryFeature(make) {
+  const [hirer, pro, moderator] = [
+    await make.hirer(),
+    await make.pro({ name: 'सुनीता D’Souza' }),
+    await make.moderator(),
+  ];
+  await pro.put('/me/profile', {
+    categories: ['house_cook'],
+    radiusKm: 10,
+    bio: 'Dal, "roti" \\ sabzi.\nSecond line.',
+    availability: [{ weekday: 6, startTime: '22:00', endTime: '02:00' }],
+  });
+  const avatar = await pro.upload('avatar', await plainPicture('orange'));
+  await hirer.put(`/favourites/${pro.id}`, {});
+
+  const reviewed = await make.hire(hirer, pro, { startDate: inDays(1) });
+  await hirer.post(`/hires/${reviewed.id}/complete`);
+  await hirer.post(`/hires/${reviewed.id}/review`, { stars: 4, text: 'Soft rotis' });
+  await make.hire(hirer, pro);
+
+  const job = await make.job(hirer);
+  await hirer.post(`/jobs/${job.id}/invitations`, { proId: pro.id });
+  await pro.post(`/jobs/${job.id}/applications`, {}, { 'idempotency-key': 'apply' });
+  await hirer.post('/offers', { proId: pro.id, category: 'house_cook', startDate: inDays(3) });
+  return { hirer, pro, moderator, avatar };
+}
