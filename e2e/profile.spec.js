@@ -1,7 +1,7 @@
 import sharp from 'sharp';
+import { button } from './support/hiring.js';
 import { expect, expectAccessible, test } from './support/index.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const tick = (scope, name) => scope.getByRole('checkbox', { name, exact: true }).click();
 const GUESTS = { name: 'Most guests you can cook for' };
 

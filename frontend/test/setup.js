@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager, timeoutManager } from '@tanstack/react-query';
-import { cleanup, configure } from '@testing-library/react-native';
+import { act, cleanup, configure } from '@testing-library/react-native';
 import { endSession } from '../app/api';
 import { useQuestion } from '../app/components/confirm';
 import { hideToast } from '../app/components/toast';
@@ -22,11 +22,12 @@ timeoutManager.setTimeoutProvider({
 });
 
 afterEach(async () => {
+  // Signing out first empties the cache while the app can still store that.
+  await act(endSession);
   cleanup();
   hideToast();
   useQuestion.setState({ question: null });
   usePreferences.setState({ theme: 'system', language: 'en' });
   onlineManager.setOnline(true);
-  await endSession();
   await AsyncStorage.clear();
 });

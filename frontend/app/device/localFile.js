@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-// Where the pickers, the camera and the resizer leave their copies.
-const COPY_FOLDERS = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
+// Where the pickers, the camera, the resizer and the data export leave their copies.
+const COPY_FOLDERS = ['Camera', 'DocumentPicker', 'Downloads', 'ImageManipulator', 'ImagePicker'];
 
 /** A file on the device, with the `part` that FormData takes for it. */
 export async function localFile(uri, { name, type }) {

@@ -1,5 +1,5 @@
 import { validate } from '@cook/rules';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { get, useForm, useWatch } from 'react-hook-form';
 import { revealFirstError } from '../components/fieldErrors';
 import { toast } from '../components/toast';
@@ -25,6 +25,8 @@ export function useAppForm({
   const values = useWatch({ control });
   const [refusal, setRefusal] = useState(null);
   const [confirming, setConfirming] = useState(false);
+  // A quick reply can arrive before any render has seen the request start.
+  const sending = useRef(false);
 
   const action = useAction(send, {
     onSuccess: (reply, data) => {
@@ -54,7 +56,7 @@ export function useAppForm({
   const busy = action.isPending || confirming;
 
   async function submit() {
-    if (busy) return;
+    if (busy || sending.current) return;
     const checked = validate(schema, prepare(getValues()));
     if (checked.problems) return setRefusal({ problems: checked.problems });
     if (confirm) {
@@ -63,7 +65,8 @@ export function useAppForm({
       setConfirming(false);
       if (!agreed) return;
     }
-    action.mutate(checked.data);
+    sending.current = true;
+    action.mutate(checked.data, { onSettled: () => (sending.current = false) });
   }
 
   const set = (name, value) => setValue(name, value, { shouldDirty: true });
@@ -86,6 +89,7 @@ export function useAppForm({
     busy,
     serverError: action.error,
     unsaved: formState.isDirty && !action.isPending,
+    isSending: () => sending.current,
     reset: (next) => {
       reset(next);
       setRefusal(null);

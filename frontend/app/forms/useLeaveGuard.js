@@ -7,6 +7,7 @@ export function useLeaveGuard(form) {
   const navigation = useNavigation();
 
   usePreventRemove(form.unsaved, async ({ data }) => {
+    if (form.isSending()) return navigation.dispatch(data.action);
     const leaving = await confirm({
       title: t('common.discard.title'),
       message: t('common.discard.message'),

@@ -14,7 +14,7 @@ export function layoutFor(audience, routes) {
   const home = open.find((route) => route.homeFor?.includes(audience));
   const tabs = home ? [] : open.filter((route) => route.tab).sort((a, b) => a.tab.order - b.tab.order);
   return {
-    start: home?.name ?? (tabs.length > 0 ? 'Tabs' : open[0].name),
+    start: home?.name ?? 'Tabs',
     tabs,
     stack: open.filter((route) => !tabs.includes(route)),
   };

@@ -5,7 +5,7 @@ import { useAppForm } from '../../forms';
 import { t } from '../../locales';
 import { LocationField } from '../place/LocationField';
 import { LegalLinks } from './LegalLinks';
-import { SignOutLink } from './SignOutLink';
+import { LeaveSignUp } from './LeaveSignUp';
 
 const PICTURES = {
   hirer: <Icon name="home" size={32} />,
@@ -53,7 +53,7 @@ export function RoleScreen() {
         <Checkbox label={t('auth.role.accept')} {...form.field('acceptedTerms')} />
         <LegalLinks />
       </Card>
-      <SignOutLink />
+      <LeaveSignUp />
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { api, updateMe, useApiQuery } from '../../api';
 import { Button, confirm, hasData, QueryState, Screen, Text, toast } from '../../components';
 import { useAction, useAppForm, useLeaveGuard } from '../../forms';
 import { problemText, t } from '../../locales';
-import { SignOutLink } from '../auth/SignOutLink';
+import { LeaveSignUp } from '../auth/LeaveSignUp';
 import { changesOf, draftOf } from './draft';
 import { Preview } from './Preview';
 import { SECTIONS } from './sections';
@@ -99,7 +99,7 @@ export function SetUpProfileScreen() {
         busy={becomeHirer.isPending}
         onPress={becomeHirer.mutate}
       />
-      <SignOutLink />
+      <LeaveSignUp />
     </Editor>
   );
 }
