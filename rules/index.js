@@ -38,3 +38,5 @@ export * from './deletion.js';
 export * from './schemas/deletion.js';
 
 // ID checks, moderation and support
+export * from './id-numbers.js';
+export * from './schemas/trust.js';

@@ -1,3 +1,41 @@
-export const en = {};
+export const en = {
+  bad_aadhaar: 'This is not a valid Aadhaar number. Check all 12 digits.',
+  bad_pan: 'A PAN has 5 letters, 4 digits and 1 letter, like ABCPD1234E.',
+  bad_passport: 'A passport number looks like J1234567 or AB123456.',
+  bad_id_number: 'Type the whole number as it is printed on the card.',
+  bad_last4: 'Give only the last 4 digits.',
+  id_file_required: 'Add a photo or a PDF of the ID.',
+  id_file_gone: 'This file is no longer here. Add it again.',
+  id_decided: 'This ID has already been decided.',
+  already_suspended: 'This account is already suspended.',
+  not_suspended: 'This account is not suspended.',
+  report_decided: 'This report has already been dealt with.',
+  ticket_full: 'This conversation is full. Start a new one.',
 
-export const hi = {};
+  phone_not_offered: 'Codes cannot be sent by SMS here. Use an e-mail address.',
+  email_not_offered: 'Codes cannot be sent by e-mail here. Use a mobile number.',
+  phone_not_sent: 'The SMS could not be sent. Try again in a moment.',
+  email_not_sent: 'The e-mail could not be sent. Check the address and try again.',
+  sms_used_up: 'No more codes can be sent by SMS today. Try again later.',
+};
+
+export const hi = {
+  bad_aadhaar: 'यह आधार नंबर सही नहीं है। सभी 12 अंक जाँच लें।',
+  bad_pan: 'पैन में 5 अक्षर, 4 अंक और 1 अक्षर होता है, जैसे ABCPD1234E',
+  bad_passport: 'पासपोर्ट नंबर ऐसा होता है: J1234567 या AB123456',
+  bad_id_number: 'कार्ड पर छपा पूरा नंबर लिखें।',
+  bad_last4: 'सिर्फ़ आखिरी 4 अंक दें।',
+  id_file_required: 'पहचान पत्र की फ़ोटो या PDF जोड़ें।',
+  id_file_gone: 'यह फ़ाइल अब मौजूद नहीं है। दोबारा जोड़ें।',
+  id_decided: 'इस पहचान पत्र पर फ़ैसला हो चुका है।',
+  already_suspended: 'यह खाता पहले से रुका हुआ है।',
+  not_suspended: 'यह खाता रुका हुआ नहीं है।',
+  report_decided: 'इस शिकायत पर फ़ैसला हो चुका है।',
+  ticket_full: 'यह बातचीत भर गई है। नई बातचीत शुरू करें।',
+
+  phone_not_offered: 'यहाँ SMS से कोड नहीं भेजा जाता। ई-मेल का इस्तेमाल करें।',
+  email_not_offered: 'यहाँ ई-मेल से कोड नहीं भेजा जाता। मोबाइल नंबर का इस्तेमाल करें।',
+  phone_not_sent: 'SMS नहीं भेजा जा सका। थोड़ी देर में फिर कोशिश करें।',
+  email_not_sent: 'ई-मेल नहीं भेजा जा सका। पता जाँचकर फिर कोशिश करें।',
+  sms_used_up: 'आज SMS से और कोड नहीं भेजे जा सकते। बाद में कोशिश करें।',
+};

@@ -6,6 +6,7 @@ import { roleOf } from '../auth/sessions.js';
 import { thumbUrl } from '../media/urls.js';
 import { lockCaller } from '../people/people.js';
 import { refreshListing } from '../search/listings.js';
+import { dropBadge, withdrawPendingId } from '../verification/verification.js';
 
 export async function readAccount(ctx, userId) {
   const row = await ctx.db
@@ -66,23 +67,14 @@ export async function canChangeRole(ctx) {
 async function leaveRole(ctx) {
   if (!(await canChangeRole(ctx))) throw conflict('role_fixed');
   await ctx.db.deleteFrom('invitations').where('proId', '=', ctx.user.id).execute();
-}
-
-/** The badge vouches for a name, so a new name needs a new check. */
-async function dropBadge(ctx) {
-  await ctx.db
-    .updateTable('profiles')
-    .set({ verification: 'none' })
-    .where('userId', '=', ctx.user.id)
-    .where('verification', '=', 'verified')
-    .execute();
+  await withdrawPendingId(ctx, ctx.user.id);
 }
 
 export async function updateAccount(ctx, { acceptedTerms, location, ...changes }) {
   const before = (await lockCaller(ctx)).get(ctx.user.id);
   if (changes.role && ctx.user.role === 'moderator') throw forbidden();
   if (changes.role && before.role && changes.role !== before.role) await leaveRole(ctx);
-  if (changes.name && changes.name !== before.name) await dropBadge(ctx);
+  if (changes.name && changes.name !== before.name) await dropBadge(ctx, ctx.user.id);
 
   await updateCaller(ctx, {
     name: before.name,
