@@ -1,4 +1,6 @@
 // What the deletion tests share.
+import fs from 'node:fs/promises';
+import path from 'node:path';
 import sharp from 'sharp';
 
 export const photo = (shade = 120) =>
@@ -31,8 +33,21 @@ export const eraseNow = async (make, person, choices) =>
 export const userRow = (world, { id }) =>
   world.ctx.db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
 
-export async function storedFiles(world) {
+export async function storedFiles(files) {
   const keys = [];
-  for await (const key of world.ctx.files.keys()) keys.push(key);
+  for await (const key of files.keys()) keys.push(key);
   return keys;
+}
+
+/** For each of `needles` that is in any byte under `folder`, the needle and the file. */
+export async function bytesFound(folder, needles) {
+  const found = [];
+  for (const entry of await fs.readdir(folder, { recursive: true, withFileTypes: true })) {
+    if (!entry.isFile()) continue;
+    const file = path.join(entry.parentPath, entry.name);
+    const bytes = await fs.readFile(file);
+    for (const needle of needles)
+      if (bytes.includes(needle)) found.push(`${needle} in ${path.relative(folder, file)}`);
+  }
+  return found;
 }

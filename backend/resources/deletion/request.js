@@ -4,8 +4,10 @@ import { sql } from 'kysely';
 import { inTransaction } from '../../database/transaction.js';
 import { endApplications } from '../applications/ending.js';
 import { endSessions } from '../auth/sessions.js';
+import { announceThreads } from '../chat/conversations.js';
 import { endHires } from '../hires/hires.js';
 import { endJobs } from '../jobs/status.js';
+import { deleteMedia } from '../media/storage.js';
 import { notify } from '../notifications/notifications.js';
 import { endOffers } from '../offers/offers.js';
 import { blockedWith, lockUsers } from '../people/people.js';
@@ -64,10 +66,28 @@ async function tellChatPartners(ctx, userId) {
   );
 }
 
+/** No moderator will look at it now, and an ID is too sensitive to wait for the purge. */
+async function withdrawWaitingId(ctx, userId) {
+  await sql`delete from id_verifications where pro_id = ${userId} and status = 'pending'`.execute(ctx.db);
+  await sql`update profiles set verification = 'none' where user_id = ${userId} and verification = 'pending'`.execute(
+    ctx.db,
+  );
+  const { rows } = await sql`select id from media where owner_id = ${userId} and kind = 'id_doc'`.execute(
+    ctx.db,
+  );
+  if (rows.length)
+    await deleteMedia(
+      ctx,
+      rows.map(({ id }) => id),
+    );
+}
+
 async function hide(ctx, user, at) {
   await setRequestTime(ctx, user.id, at);
   await refreshListing(ctx, user.id);
   if (user.role) await endDealings(ctx, user);
+  await withdrawWaitingId(ctx, user.id);
+  await announceThreads(ctx, user.id);
   await tellChatPartners(ctx, user.id);
 }
 
@@ -116,5 +136,6 @@ export const restoreAccount = (outer, userId) =>
       .deleteFrom('notifications')
       .where((eb) => eb.and({ actorId: userId, type: 'person.left' }))
       .execute();
+    await announceThreads(ctx, userId);
     await ctx.deletionLog.record(userId, { state: 'restored', at: ctx.now() });
   });

@@ -4,6 +4,7 @@ import { DAY_MS } from '@cook/rules';
 import { foundBy, leave, photo, reviewedHire, userRow } from '../../test/leaving.js';
 import { inDays } from '../../test/remote-people.js';
 import { refused, startWorld } from '../../test/world.js';
+import { chatPair } from '../chat/test-pair.js';
 import { routes } from '../index.js';
 
 const world = await startWorld();
@@ -96,6 +97,26 @@ test("a hirer's jobs close, and everyone waiting on them learns the outcome", as
     JSON.stringify(await pro.get('/notifications')),
     new RegExp(`${hirer.name}|${applied.title}`),
   );
+});
+
+test('their socket, call and push token end, and the chat turns read-only', async () => {
+  const { hirer, pro, id } = await chatPair(world);
+  await pro.put('/me/push-token', { token: 'a-phone', platform: 'android' });
+  await pro.socket.say(id, 'Namaste');
+  hirer.socket.send('call.offer', { conversationId: id });
+  pro.socket.send('call.answer', { callId: (await pro.socket.next('call.incoming')).callId });
+  await hirer.socket.next('call.answered');
+
+  await pro.post('/me/deletion');
+
+  await pro.socket.closed;
+  await hirer.socket.next('call.ended');
+  const told = await hirer.socket.next('notification.new', ({ type }) => type === 'person.left');
+  assert.equal(told.actor.name, 'Former user');
+  await assert.rejects(hirer.socket.say(id, 'Hello?'), { code: 'read_only' });
+  assert.doesNotMatch(JSON.stringify(await hirer.get('/conversations')), new RegExp(pro.name));
+  assert.equal((await itemsOf(hirer, `/conversations/${id}/messages`))[0].text, 'Namaste');
+  assert.deepEqual(await world.ctx.db.selectFrom('pushTokens').selectAll().execute(), []);
 });
 
 test("the preview gives the user's own counts", async () => {

@@ -6,7 +6,7 @@ import { lockHire } from '../hires/hires.js';
 import { notify } from '../notifications/notifications.js';
 import { personAt, presentPerson } from '../people/people.js';
 import { requireVisiblePro } from '../profiles/pros.js';
-import { refreshListings } from '../search/listings.js';
+import { refreshRatings } from '../search/ratings.js';
 
 const selectReviews = (ctx) =>
   ctx.db.selectFrom('reviews').selectAll().select(personAt('reviews.hirerId').as('author'));
@@ -26,11 +26,11 @@ export async function listReviews(ctx, proId, page) {
 
 /** Recounts the ratings of these professionals, who must be locked, from their reviews. */
 export async function recountRatings(ctx, proIds) {
-  await sql`
+  const { rows } = await sql`
     update profiles set (rating_stars, rating_count) =
       (select coalesce(sum(stars), 0), count(*) from reviews where pro_id = profiles.user_id)
-    where user_id = any(${proIds})`.execute(ctx.db);
-  await refreshListings(ctx, proIds);
+    where user_id = any(${proIds}) returning user_id, rating_stars, rating_count`.execute(ctx.db);
+  await refreshRatings(ctx, rows);
 }
 
 /** A block or a suspension does not shield a professional from a review; only their deletion does. */

@@ -30,7 +30,8 @@ export default {
   },
   edit: {
     title: 'Name, photo and role',
-    badge: 'A new name removes your “ID checked” badge until an ID is checked again.',
+    badge:
+      'A new name removes your “ID checked” badge, or an ID that is waiting. You will need to send your ID again.',
     badgeAsk: 'Change your name?',
     badgeYes: 'Change name',
   },

@@ -49,8 +49,8 @@ function Consequences({ preview, removeReviews, setRemoveReviews }) {
 
 export function DeleteAccountScreen({ navigation }) {
   const me = useMe();
-  // Counts and a date from an earlier visit would be wrong, so none are kept.
-  const query = useApiQuery('/me/deletion', undefined, { gcTime: 0, meta: { persist: false } });
+  // Counts and a date from days ago would be wrong, so none are stored.
+  const query = useApiQuery('/me/deletion', undefined, { meta: { persist: false } });
   const [removeReviews, setRemoveReviews] = useState(false);
   const download = useDownload();
   const deletion = useAction(async () => leaveWithReceipt(await api.post('/me/deletion', { removeReviews })));

@@ -45,8 +45,9 @@ export function EditAccountScreen({ navigation }) {
   const me = useMe();
   const isPro = me.role === 'pro';
   const profile = useApiQuery('/me/profile', undefined, { enabled: isPro }).data;
+  const hasIdCheck = isPro && ['pending', 'verified'].includes(profile?.verification);
   // If the profile could not be read, a warning too many is better than a badge lost without one.
-  const mayLoseBadge = isPro && (!profile || profile.verified);
+  const mayLoseBadge = hasIdCheck || (isPro && !profile);
 
   const askAboutBadge = () =>
     confirm({
@@ -74,7 +75,7 @@ export function EditAccountScreen({ navigation }) {
       footer={<Button label={t('common.save')} busy={form.busy} onPress={form.submit} />}
     >
       <Card icon="person" title={t('auth.role.about')}>
-        {isPro && profile?.verified ? <Notice icon="verified" text={t('account.edit.badge')} /> : null}
+        {hasIdCheck ? <Notice icon="verified" text={t('account.edit.badge')} /> : null}
         <Input
           label={t('auth.role.name')}
           autoComplete="name"

@@ -1,5 +1,6 @@
 import { DELETION } from '@cook/rules';
 import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { Button, Card, EmptyState, Screen } from '../../components';
 import { t } from '../../locales';
 import { formatClock, formatLongDate } from '../../locales/format';
@@ -10,11 +11,13 @@ function Requested({ purgeAt }) {
   const when = { date: formatLongDate(purgeAt), time: formatClock(purgeAt) };
   return (
     <>
-      <EmptyState
-        icon="eye-closed"
-        title={t('account.receipt.hidden')}
-        message={t('account.receipt.cleared')}
-      />
+      <View>
+        <EmptyState
+          icon="eye-closed"
+          title={t('account.receipt.hidden')}
+          message={t('account.receipt.cleared')}
+        />
+      </View>
       <Card icon="trash" title={t('account.deletion.on', when)}>
         <Lines
           lines={[
@@ -31,7 +34,9 @@ function Requested({ purgeAt }) {
 function Erased() {
   return (
     <>
-      <EmptyState icon="check" title={t('account.receipt.erased')} message={t('account.receipt.cleared')} />
+      <View>
+        <EmptyState icon="check" title={t('account.receipt.erased')} message={t('account.receipt.cleared')} />
+      </View>
       <Card icon="info" title={t('account.receipt.next')}>
         <Lines lines={[t('account.receipt.backups', DELETION), t('account.receipt.newAccount')]} />
       </Card>

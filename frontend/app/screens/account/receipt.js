@@ -1,27 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { create } from 'zustand';
-import { endSession } from '../../api';
+import { endSession, getToken } from '../../api';
+import { navigationRef } from '../../navigation/goTo';
 
-/** `{ purgeAt }` or `{ erased }`. It outlives the session that it ends, in memory only. */
+/** `{ purgeAt }` or `{ erased }`. It is kept out of the route, or a link could show a false one. */
 export const useReceipt = create(() => ({ receipt: null }));
 
 export const forgetReceipt = () => useReceipt.setState({ receipt: null });
 
-/** Clears the device once the server has ended the account's tokens. */
-export async function leaveWithReceipt(receipt) {
-  useReceipt.setState({ receipt });
-  await endSession();
-}
+const canShowReceipt = () =>
+  navigationRef.isReady() && navigationRef.getRootState().routeNames.includes('Receipt');
 
-/** For Welcome, where every ended session lands: opens a waiting receipt above it. */
-export function useShowReceipt() {
-  const navigation = useNavigation();
-  const receipt = useReceipt((state) => state.receipt);
-  useEffect(() => {
-    if (!receipt) return;
-    // Welcome keeps its key: a new one would mount it again, and so run this again.
-    const [welcome] = navigation.getState().routes;
-    navigation.reset({ index: 1, routes: [welcome, { name: 'Receipt' }] });
-  }, [receipt, navigation]);
+/** Clears the device once the server has ended the account's tokens, and opens the receipt above Welcome. */
+export async function leaveWithReceipt(receipt) {
+  await endSession();
+  // The signed-out screens mount a few frames after the session ends.
+  while (!canShowReceipt()) {
+    if (getToken()) return;
+    await new Promise((resolve) => requestAnimationFrame(resolve));
+  }
+  useReceipt.setState({ receipt });
+  navigationRef.reset({ index: 1, routes: [{ name: 'Welcome' }, { name: 'Receipt' }] });
 }
