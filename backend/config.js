@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { field, readPhone } from '@cook/rules';
 import * as z from 'zod';
+import { CODE_SETTINGS, codeConfig } from './services/codes/settings.js';
 
 const contacts = z
   .string()
@@ -42,11 +43,13 @@ const settings = z.object({
   MODERATORS: contacts.default([]),
   TRUST_PROXY: proxies.optional(),
   MAPBOX_TOKEN: z.string().startsWith('pk.', 'must be a public token, since phones receive it').optional(),
+  ...CODE_SETTINGS,
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
 /** Settings that only make sense with others. With Redis, servers share everything or are refused. */
 const NEEDS = {
+  SMTP_URL: ['MAIL_FROM'],
   REDIS_URL: ['DATABASE_URL', 'S3_URL', 'SECRET'],
   S3_URL: ['S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
 };
@@ -111,6 +114,7 @@ export function readConfig(env) {
     moderators: data.MODERATORS,
     trustProxy: data.TRUST_PROXY ?? false,
     mapboxToken: data.MAPBOX_TOKEN ?? null,
+    codes: codeConfig(data),
     logLevel: data.LOG_LEVEL,
     // Only the demo's own entry point sets this: `{ code, accounts }`.
     demo: null,

@@ -21,6 +21,7 @@ export const NOTIFICATION_TYPES = [
   'hire.cancelled',
   'review.new',
   'review.removed',
+  'profile.cleared',
   'message.new',
   'call.missed',
   'verification.verified',

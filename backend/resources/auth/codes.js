@@ -62,7 +62,7 @@ export async function sendCode(ctx, contact) {
     return { sentAt, codeHash: earlierHash };
   });
   try {
-    await ctx.codes.send(contact, code);
+    await ctx.codes.send(contact, code, ctx);
   } catch (error) {
     // A code that never left must not make the user wait, nor replace one that did.
     await save(ctx, key, before);

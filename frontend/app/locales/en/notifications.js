@@ -33,6 +33,7 @@ export default {
       cancelled: 'Your hire with %{name} was cancelled',
     },
     review: { new: '%{name} left you a review', removed: 'A moderator removed a review' },
+    profile: { cleared: 'A moderator removed your photos and bio' },
     message: { new: 'New message from %{name}' },
     call: { missed: 'Missed call from %{name}' },
     verification: {

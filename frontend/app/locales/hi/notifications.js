@@ -30,6 +30,7 @@ export default {
     },
     hire: { completed: '%{name} के साथ काम पूरा हुआ', cancelled: '%{name} के साथ काम रद्द हुआ' },
     review: { new: '%{name} ने आपका रिव्यू लिखा', removed: 'मॉडरेटर ने एक रिव्यू हटा दिया' },
+    profile: { cleared: 'मॉडरेटर ने आपकी फ़ोटो और परिचय हटा दिए' },
     message: { new: '%{name} का नया संदेश' },
     call: { missed: '%{name} की मिस्ड कॉल' },
     verification: {

@@ -35,6 +35,7 @@ export const SUBJECTS = {
   'hire.cancelled': { icon: 'x-circle', opens: hires },
   'review.new': { icon: 'star', opens: hires },
   'review.removed': { icon: 'alert', opens: hires },
+  'profile.cleared': { icon: 'alert', opens: screen('Support') },
   'message.new': { icon: 'comment', opens: thread },
   'call.missed': { icon: 'device-mobile', opens: thread },
   'verification.verified': { icon: 'verified', opens: screen('IdUpload') },
