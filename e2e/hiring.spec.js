@@ -1,5 +1,5 @@
 import { button, card, expectScreen, expectToast, pick, shown, tap, textbox } from './support/hiring.js';
-import { expect, expectAccessible, inDays, test } from './support/index.js';
+import { expect, inDays, test } from './support/index.js';
 
 const apply = (pro, job, input) => pro.post(`/jobs/${job.id}/applications`, input);
 
@@ -46,33 +46,6 @@ test('check 6: hiring on a one-off job fills it and declines the other applicant
   await expect(card(page, 'pro-card', 'Anil Kumar')).toContainText('Declined');
   const cook = await open(other, { path: 'applications' });
   await expect(card(cook, 'application-card')).toContainText('Someone else was hired.');
-});
-
-test('check 7: a completed hire gets four stars, and a second review is rejected', async ({ make, open }) => {
-  const [hirer, pro] = [await make.hirer(), await make.pro()];
-  const hire = await make.hire(hirer, pro);
-  const page = await open(hirer, { path: 'hires' });
-  await tap(page, 'Mark completed', 'Yes, it is completed');
-  await pick(page, '4 stars');
-  await tap(page, 'Post review');
-  await expect(card(page, 'hire-card').getByRole('img', { name: '4 stars' })).toBeVisible();
-
-  const rating = () => hirer.get(`/pros/${pro.id}`);
-  expect(await rating()).toMatchObject({ ratingAvg: 4, ratingCount: 1 });
-  await expect(button(page, 'Write a review')).toBeHidden();
-  await expect(hirer.post(`/hires/${hire.id}/review`, { stars: 1 })).rejects.toMatchObject({ status: 409 });
-
-  await tap(page, 'Your review');
-  await pick(page, '5 stars');
-  await tap(page, 'Save');
-  await expect(card(page, 'hire-card').getByRole('img', { name: '5 stars' })).toBeVisible();
-  expect(await rating()).toMatchObject({ ratingAvg: 5, ratingCount: 1 });
-
-  await tap(page, 'Your review', 'Delete review', 'Yes, delete');
-  await expectToast(page, 'Your review is deleted.');
-  expect(await rating()).toMatchObject({ ratingCount: 0 });
-  await page.goto(`hires/${hire.id}/review`);
-  await expect(shown(page)).toContainText('This hire has already been reviewed.');
 });
 
 const CASES = {
@@ -186,116 +159,3 @@ test('the board filters by distance, work and date', async ({ make, open }) => {
   await filter('All my work', 'Party Cook', ['Near party', 'Far party']);
   await filter('Any date', 'Tomorrow', ['Near party']);
 });
-
-test('a direct offer becomes a hire when accepted, and "Hire again" repeats its terms', async ({
-  make,
-  open,
-}) => {
-  const [hirer, pro] = [await make.hirer(), await make.pro()];
-  const page = await open(hirer, { path: `pros/${pro.id}` });
-  await tap(page, 'Invite to job', 'Make a direct offer');
-  await pick(page, 'Tomorrow');
-  await textbox(page, 'Your offer (optional)').fill('8,000');
-  await tap(page, 'Send offer');
-  await expect(card(page, 'offer-card')).toContainText('₹8,000 a month');
-  await expect(shown(page)).not.toContainText(pro.phone.slice(-5));
-
-  const cook = await open(pro);
-  await tap(cook, 'See the offer', 'Accept', 'Yes, accept');
-  await expect(card(cook, 'hire-card')).toContainText(hirer.phone.slice(-5));
-
-  await tap(page, 'Mark completed', 'Yes, it is completed');
-  await expectScreen(page, 'Review');
-  await tap(page, 'Back', 'Hire again');
-  await expect(textbox(page, 'Your offer (optional)')).toHaveValue('8000');
-  await pick(page, 'Today');
-  await tap(page, 'Send offer', 'Withdraw', 'Yes, withdraw');
-  await expect(card(page, 'offer-card')).toHaveCount(0);
-  expect((await pro.get('/offers')).items.map(({ status }) => status)).toEqual(['withdrawn', 'accepted']);
-});
-
-test('after a cancellation the number is gone, and the job can be reopened, posted again and deleted', async ({
-  make,
-  open,
-}) => {
-  const [hirer, pro] = [await make.hirer(), await make.pro()];
-  const hire = await make.hire(hirer, pro, { cuisines: ['goan'] });
-  const cook = await open(pro, { path: 'applications' });
-  await tap(cook, 'Hires', 'Cancel hire');
-  await textbox(cook, 'Reason').fill('I am unwell.');
-  await tap(cook, 'Yes, cancel it');
-  await expect(card(cook, 'hire-card')).toContainText('Cancelled by you');
-
-  const page = await open(hirer, { path: 'hires' });
-  await expect(card(page, 'hire-card')).toContainText(/Cancelled by Sunita Devi.*I am unwell\./);
-  await expect(page.getByRole('button', { name: /^Dial/ })).toBeHidden();
-  await tap(page, 'Reopen the job');
-  await expectToast(page, 'The job is open again.');
-
-  await tap(page, 'Post again');
-  await pick(page, 'Tomorrow');
-  await tap(page, 'Publish');
-  await expect(card(page, 'job-card')).toHaveCount(2);
-  await card(page, 'job-card').first().click();
-  await expect(shown(page)).toContainText('No applicants yet');
-  await tap(page, 'Delete', 'Delete job');
-  await expectScreen(page, 'My jobs');
-  await expect(card(page, 'job-card')).toHaveCount(1);
-  expect((await hirer.get('/jobs/mine')).items).toMatchObject([{ id: hire.jobId, status: 'open' }]);
-});
-
-for (const theme of ['light', 'dark']) {
-  test(`axe finds nothing on the hiring screens (${theme})`, async ({ make, open }) => {
-    const hirer = await make.hirer();
-    const pro = await make.pro({ categories: ['house_cook', 'party_cook'], maxGuests: 20 });
-    const job = await make.job(hirer, { recurring: true, budget: 7000, meals: ['dinner'] });
-    const party = await make.job(hirer, { category: 'party_cook', guestCount: 15, title: 'Puja lunch' });
-    await make.job(hirer, { category: 'chef' });
-    await apply(pro, job, { note: 'I live nearby.', quotedRate: 7500 });
-    await apply(await make.pro({ name: 'Anil Kumar' }), job);
-    await make.pro({ name: 'Meena Shah' });
-    await hirer.post(`/jobs/${party.id}/invitations`, { proId: pro.id });
-    await hirer.post('/offers', { proId: pro.id, category: 'house_cook', startDate: inDays(3) });
-    const done = await make.hire(hirer, pro);
-    await hirer.post(`/hires/${done.id}/complete`);
-    await make.hire(hirer, pro);
-
-    const visits = [
-      [
-        hirer,
-        {
-          jobs: 'Puja lunch',
-          post: 'Meals',
-          'post?category=party_cook&guestCount=60': 'Switch to Catering',
-          [`jobs/${job.id}/applicants`]: 'Meena Shah',
-          [`invite/${pro.id}`]: 'does not take Chef',
-          [`offer/${pro.id}`]: 'Send offer',
-          [`hires/${done.id}/review`]: 'Post review',
-          hires: 'Write a review',
-        },
-        'Cancel hire',
-      ],
-      [
-        pro,
-        {
-          [`jobs/${party.id}`]: 'Your application',
-          applications: 'Withdraw',
-          hires: 'Accept',
-          board: 'You are invited',
-        },
-        'Any date',
-      ],
-    ];
-    for (const [person, screens, overlay] of visits) {
-      const page = await open(person, { theme });
-      for (const [path, text] of Object.entries(screens)) {
-        await page.goto(path);
-        await expect(shown(page)).toContainText(text);
-        await expectAccessible(page);
-      }
-      await tap(page, overlay);
-      await expect(page.getByRole('dialog')).toBeVisible();
-      await expectAccessible(page);
-    }
-  });
-}

@@ -94,9 +94,14 @@ export default {
     show: 'Jobs to show',
     hired: '%{count} hired',
     waiting: 'No applicants yet',
-    empty: { open: 'Post your first requirement.', filled: 'No filled jobs', closed: 'No closed jobs' },
+    empty: {
+      first: 'Post your first requirement.',
+      open: 'No open jobs',
+      filled: 'No filled jobs',
+      closed: 'No closed jobs',
+    },
     emptyHint: {
-      open: 'It takes a minute, and cooks nearby can apply at once.',
+      open: 'Posting takes a minute, and cooks nearby can apply at once.',
       filled: 'A one-day job moves here when you hire someone.',
       closed: 'Jobs move here when you close them, or when their date has passed.',
     },

@@ -1,5 +1,6 @@
 import { statusesOf } from '@cook/rules';
 import { View } from 'react-native';
+import { useApiQuery } from '../../api';
 import { useMyJobs } from '../../api/jobs';
 import { Button, ChipGroup, EmptyState, PagedList, Screen, Tag } from '../../components';
 import { t } from '../../locales';
@@ -27,6 +28,17 @@ function OwnJob({ job }) {
   );
 }
 
+function NoJobs({ status }) {
+  const hasPosted = useApiQuery('/jobs/mine').data?.items.length > 0;
+  return (
+    <EmptyState
+      icon="briefcase"
+      title={t(`jobs.mine.empty.${status === 'open' && !hasPosted ? 'first' : status}`)}
+      message={t(`jobs.mine.emptyHint.${status}`)}
+    />
+  );
+}
+
 export function MyJobsScreen({ route, navigation }) {
   const status = STATUSES.find((known) => known === route.params?.status) ?? 'open';
   const jobs = useMyJobs(status);
@@ -50,17 +62,7 @@ export function MyJobsScreen({ route, navigation }) {
       footer={<Button icon="plus" label={t('jobs.post')} onPress={() => goTo('JobForm')} />}
       scroll={false}
     >
-      <PagedList
-        query={jobs}
-        renderItem={(job) => <OwnJob job={job} />}
-        empty={
-          <EmptyState
-            icon="briefcase"
-            title={t(`jobs.mine.empty.${status}`)}
-            message={t(`jobs.mine.emptyHint.${status}`)}
-          />
-        }
-      />
+      <PagedList query={jobs} renderItem={(job) => <OwnJob job={job} />} empty={<NoJobs status={status} />} />
     </Screen>
   );
 }

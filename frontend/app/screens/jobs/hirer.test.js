@@ -11,12 +11,16 @@ const openApplicants = (job, applicants = [APPLICANT], replies) =>
     replies: { 'GET /jobs/:id': job, 'GET /jobs/:id/applications': pageOf(applicants), ...replies },
   });
 
-test('My Jobs lists one status at a time, and asks a newcomer to post', async () => {
-  const replies = {
-    'GET /jobs/mine': ({ query }) => pageOf(query.status === 'filled' ? [{ ...JOB, status: 'filled' }] : []),
-  };
-  await renderApp({ as: HIRER, screen: 'MyJobs', replies });
+test('My Jobs asks a newcomer to post', async () => {
+  await renderApp({ as: HIRER, screen: 'MyJobs' });
   expect(await screen.findByText('Post your first requirement.')).toBeOnTheScreen();
+});
+
+test('My Jobs lists one status at a time', async () => {
+  const filled = [{ ...JOB, status: 'filled' }];
+  const replies = { 'GET /jobs/mine': ({ query }) => pageOf(query.status === 'open' ? [] : filled) };
+  await renderApp({ as: HIRER, screen: 'MyJobs', replies });
+  expect(await screen.findByText('No open jobs')).toBeOnTheScreen();
 
   await tap('Filled', 'radio');
   expect(await screen.findByText(JOB.title)).toBeOnTheScreen();
