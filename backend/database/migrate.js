@@ -9,6 +9,8 @@ async function getMigrations() {
   return Object.fromEntries(names.map((name) => [name.replace('.sql', ''), { up: up(name) }]));
 }
 
+export const migrationNames = async () => Object.keys(await getMigrations());
+
 /** Kysely holds a lock while it migrates, so servers may start together. */
 export async function migrate(db, upTo) {
   const migrator = new Migrator({ db: db.withoutPlugins(), provider: { getMigrations } });

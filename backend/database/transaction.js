@@ -1,4 +1,4 @@
-const DEADLOCK = '40P01';
+export const DEADLOCK = '40P01';
 const ATTEMPTS = 3;
 
 /**

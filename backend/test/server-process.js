@@ -1,9 +1,10 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import net from 'node:net';
 import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import { emptyStorage } from './storage.js';
 
 export const entryFile = (name) => fileURLToPath(new URL(`../${name}.js`, import.meta.url));
@@ -32,6 +33,10 @@ const INHERITED =
   /^(PATH|HOME|TMPDIR|TEMP|TMP|SystemRoot|TZ|LANG|npm_config_.*|.*_proxy|NODE_EXTRA_CA_CERTS)$/i;
 export const cleanEnv = () =>
   Object.fromEntries(Object.entries(process.env).filter(([name]) => INHERITED.test(name)));
+
+// A test file that fails before its clean-up must not leave a server behind.
+const running = new Set();
+process.prependListener('exit', () => running.forEach((child) => child.kill('SIGKILL')));
 
 /** The real server as a process of its own, on a free port and empty storage unless `env` names a DATA_DIR. */
 export async function startServer({
@@ -64,7 +69,8 @@ export async function startServer({
 
   async function start() {
     child = spawn(command[0], command.slice(1), { cwd, env: { ...cleanEnv(), ...settings } });
-    closed = once(child, 'close');
+    running.add(child);
+    closed = once(child, 'close').finally(() => running.delete(child));
     for (const input of [child.stdout, child.stderr]) createInterface({ input }).on('line', record);
     await eventually(isReady, 'the server to start', startSeconds).catch(async (error) => {
       await stop('SIGKILL');
@@ -95,3 +101,9 @@ export async function startServer({
     },
   };
 }
+
+/** Runs one of the product's commands to its end. A failure throws, with what it printed. */
+export const runCli = (args, env) =>
+  promisify(execFile)(process.execPath, [entryFile('../scripts/cli'), ...args], {
+    env: { ...cleanEnv(), ...env },
+  });

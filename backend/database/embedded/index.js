@@ -9,13 +9,18 @@ const UPKEEP = ['VACUUM ANALYZE', 'CHECKPOINT'];
 
 // Deleted values linger in table files, then in the planner's statistics, then in the write-ahead log.
 // The last VACUUM rebuilds the visibility maps that index-only scans need.
-const SCRUB = [
-  ...['VACUUM FULL', 'ANALYZE', 'VACUUM FULL pg_statistic', 'SELECT pg_switch_wal()'].flatMap((step) => [
-    step,
+async function scrubSteps(pool) {
+  const { rows } = await pool.query(
+    "SELECT format('VACUUM FULL %I.%I', schemaname, tablename) AS step FROM pg_tables WHERE schemaname = current_schema()",
+  );
+  const rest = ['ANALYZE', 'VACUUM FULL pg_statistic', 'SELECT pg_switch_wal()'];
+  return [
+    ...rows.map(({ step }) => step),
     'CHECKPOINT',
-  ]),
-  'VACUUM',
-];
+    ...rest.flatMap((step) => [step, 'CHECKPOINT']),
+    'VACUUM',
+  ];
+}
 
 /** PostgreSQL in a worker thread, on the folder `dir`, behind an ordinary pool of one connection. */
 export async function openEmbedded({ dir, log }) {
@@ -57,7 +62,7 @@ export async function openEmbedded({ dir, log }) {
 
   return {
     pool,
-    scrub: () => runSteps(SCRUB),
+    scrub: async () => runSteps(await scrubSteps(pool)),
     async close() {
       clearInterval(upkeep);
       if (!pool.ending) await pool.end();

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { connect } from '../../resources/socket/test-socket.js';
 import { inDays } from '../remote-people.js';
 
 export const plainPicture = (background, side = 64) =>
@@ -6,8 +7,8 @@ export const plainPicture = (background, side = 64) =>
     .jpeg()
     .toBuffer();
 
-/** A hirer and a professional use each part of the product once, which leaves rows in every table. */
-export async function tryEveryFeature(make) {
+/** A hirer and a professional go once through each part of the product. */
+export async function tryEveryFeature(make, url) {
   const [hirer, pro, moderator] = [
     await make.hirer(),
     await make.pro({ name: 'सुनीता D’Souza' }),
@@ -31,5 +32,10 @@ export async function tryEveryFeature(make) {
   await hirer.post(`/jobs/${job.id}/invitations`, { proId: pro.id });
   await pro.post(`/jobs/${job.id}/applications`, {}, { 'idempotency-key': 'apply' });
   await hirer.post('/offers', { proId: pro.id, category: 'house_cook', startDate: inDays(3) });
-  return { hirer, pro, moderator, avatar };
+
+  const thread = await hirer.post('/conversations', { userId: pro.id });
+  const socket = await connect(url, hirer.token);
+  await socket.say(thread.id, 'नमस्ते 🙏');
+  await socket.close();
+  return { thread, hirer, pro, moderator, avatar };
 }

@@ -20,7 +20,7 @@ const seen = new Set();
 async function newScene() {
   world.advance({ minutes: 1 }); // a moderator's next code
   const make = peopleOn(world);
-  const { hirer, pro, moderator } = await tryEveryFeature(make);
+  const { hirer, pro, moderator } = await tryEveryFeature(make, world.url);
   const rows = [];
   for (const { name } of tables) {
     const found = (await pool.query(`SELECT id FROM ${name}`)).rows.filter(({ id }) => !seen.has(id));
