@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import websocket from '@fastify/websocket';
+import { watchForLostEvents } from '../../services/realtime.js';
 import { Connection } from './connection.js';
 import { CLOSE } from './wire.js';
 
@@ -9,7 +10,13 @@ const UNREAD_FRAME_BYTES = 262_144;
 
 async function serveSocket(app, { ctx }) {
   const connections = new Set();
-  const heartbeat = setInterval(() => connections.forEach((connection) => connection.beat()), HEARTBEAT_MS);
+  const heartbeat = setInterval(
+    () => connections.forEach((connection) => connection.beat()),
+    HEARTBEAT_MS,
+  ).unref();
+  // An app that reconnects catches up, and has its token checked again.
+  const askToReconnect = () => connections.forEach(({ socket }) => socket.close(CLOSE.restart));
+  const stopWatching = watchForLostEvents(ctx, askToReconnect);
 
   await app.register(websocket, {
     options: { maxPayload: UNREAD_FRAME_BYTES, closeTimeout: 2000 },
@@ -17,9 +24,9 @@ async function serveSocket(app, { ctx }) {
     errorHandler() {},
     async preClose() {
       clearInterval(heartbeat);
-      const sockets = [...connections].map(({ socket }) => socket);
-      for (const socket of sockets) socket.close(CLOSE.restart);
-      await Promise.allSettled(sockets.map((socket) => once(socket, 'close')));
+      stopWatching();
+      askToReconnect();
+      await Promise.allSettled([...connections].map(({ socket }) => once(socket, 'close')));
     },
   });
 

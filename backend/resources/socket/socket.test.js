@@ -99,3 +99,21 @@ test('a push token lasts as long as its sign-in', async () => {
   await hirer.post('/auth/logout');
   assert.deepEqual(await tokens(), []);
 });
+
+test('after the bus has silently dropped events, sockets are asked to reconnect and so catch up', async (t) => {
+  const { pro } = await chatPair(world);
+  await world.settled();
+  t.mock.method(world.ctx.bus, 'publish', async () => {}, { times: 2 });
+  assert.equal(await pro.socket.closed, CLOSE.restart);
+});
+
+test('so are they after one event that the bus refused', async (t) => {
+  const { hirer, pro, id } = await chatPair(world);
+  const { publish: realPublish } = world.ctx.bus;
+  t.mock.method(world.ctx.bus, 'publish', (channel, message) =>
+    channel.includes(pro.id) ? Promise.reject(new Error('The bus is down')) : realPublish(channel, message),
+  );
+  hirer.socket.send('message.send', { conversationId: id, clientId: randomUUID(), text: 'Not announced' });
+  assert.equal(await pro.socket.closed, CLOSE.restart);
+  assert.equal((await pro.get(`/conversations/${id}/messages`)).items[0].text, 'Not announced');
+});
