@@ -9,7 +9,8 @@ import { eraseNow, foundBy, leave, reviewedHire, storedFiles } from '../test/lea
 import { apiClient } from '../test/remote-people.js';
 import { runCli, startServer } from '../test/server-process.js';
 import { embeddedStorage, emptyStorage } from '../test/storage.js';
-import { plainPicture, tryEveryFeature } from '../test/system/every-feature.js';
+import { picture } from '../test/pictures.js';
+import { tryEveryFeature } from '../test/system/every-feature.js';
 import { tempFolder } from '../test/temp-folder.js';
 import { refused, startWorld } from '../test/world.js';
 import { backupTask, listBackups, makeBackup } from './backup.js';
@@ -56,7 +57,7 @@ test('a restore brings back nobody deleted since, and keeps whoever changed thei
     await make.pro(),
     await make.pro(),
   ];
-  const avatar = await erased.upload('avatar', await plainPicture('red'));
+  const avatar = await erased.upload('avatar', await picture());
   await reviewedHire(make, author, stays, { stars: 1 });
   world.advance({ minutes: 1 });
   const undecided = await leave(make, returned);

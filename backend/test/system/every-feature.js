@@ -1,11 +1,6 @@
-import sharp from 'sharp';
 import { connect } from '../../resources/socket/test-socket.js';
+import { picture, submitId } from '../pictures.js';
 import { inDays } from '../remote-people.js';
-
-export const plainPicture = (background, side = 64) =>
-  sharp({ create: { width: side, height: side, channels: 3, background } })
-    .jpeg()
-    .toBuffer();
 
 /** A hirer and a professional go once through each part of the product. */
 export async function tryEveryFeature(make, url) {
@@ -20,7 +15,7 @@ export async function tryEveryFeature(make, url) {
     bio: 'Dal, "roti" \\ sabzi.\nSecond line.',
     availability: [{ weekday: 6, startTime: '22:00', endTime: '02:00' }],
   });
-  const avatar = await pro.upload('avatar', await plainPicture('orange'));
+  await pro.upload('avatar', await picture());
   await hirer.put(`/favourites/${pro.id}`, {});
 
   const reviewed = await make.hire(hirer, pro, { startDate: inDays(1) });
@@ -37,5 +32,10 @@ export async function tryEveryFeature(make, url) {
   const socket = await connect(url, hirer.token);
   await socket.say(thread.id, 'नमस्ते 🙏');
   await socket.close();
-  return { thread, hirer, pro, moderator, avatar };
+
+  await submitId(pro);
+  await pro.post('/support/tickets', { text: 'When will my ID be checked?' });
+  await pro.post('/reports', { kind: 'job', id: job.id, reason: 'abuse' });
+  await hirer.post('/blocks', { userId: (await make.pro()).id });
+  return { hirer, pro, moderator };
 }

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import http from 'node:http';
 import { test } from 'node:test';
 import { crc32 } from 'node:zlib';
-import sharp from 'sharp';
+import { canvas } from '../pictures.js';
 import { refused, startWorld } from '../world.js';
 
 const world = await startWorld();
@@ -48,9 +48,7 @@ test('JSON nested 30,000 deep is refused as bad input, with or without an Idempo
 });
 
 test('a small file that claims 400 megapixels is refused from its header', async () => {
-  const png = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
-    .png()
-    .toBuffer();
+  const png = await canvas(8, 8).png().toBuffer();
   png.writeUInt32BE(20_000, 16);
   png.writeUInt32BE(20_000, 20);
   png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);

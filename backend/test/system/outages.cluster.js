@@ -5,7 +5,7 @@ import { apiClient, newPhone, peopleOn } from '../remote-people.js';
 import { eventually, startServer } from '../server-process.js';
 import { clusterStorage, newDataDir } from '../storage.js';
 import { refused } from '../world.js';
-import { plainPicture } from './every-feature.js';
+import { picture } from '../pictures.js';
 import { persist, startWriting } from './writers.js';
 
 // Engines of its own, since it stops them.
@@ -48,10 +48,10 @@ test('Redis is killed and comes back, and reading goes on meanwhile', async () =
 
 test('the object store fails and comes back, and the picture that was there stays', async () => {
   const cook = await peopleOn(server).pro();
-  const before = await cook.upload('avatar', await plainPicture('red'));
+  const before = await cook.upload('avatar', await picture());
   const bytes = await cook.get(before.url);
   await throughOutage(objectStore, async () => {
-    await refused(cook.upload('avatar', await plainPicture('blue')), 503, 'unavailable');
+    await refused(cook.upload('avatar', await picture(90, 90)), 503, 'unavailable');
     await refused(cook.get(before.url), 503, 'unavailable');
   });
   assert.deepEqual(await persist(() => cook.get(before.url)), bytes);

@@ -7,7 +7,7 @@ import { MODERATORS, peopleOn } from '../remote-people.js';
 import { startServer } from '../server-process.js';
 import { clusterStorage, newDataDir } from '../storage.js';
 import { refused } from '../world.js';
-import { plainPicture } from './every-feature.js';
+import { picture } from '../pictures.js';
 
 const shared = { ...(await clusterStorage()), MODERATORS: MODERATORS.join() };
 const start = (changes) => startServer({ env: { ...shared, DATA_DIR: newDataDir(), ...changes } });
@@ -32,7 +32,7 @@ test('a chat and a picture cross between servers', async () => {
   assert.equal((await pro.socket.next('message.new')).text, 'Namaste');
   await pro.socket.say(id, 'Ji');
   await hirer.socket.next('message.new', ({ text }) => text === 'Ji');
-  const { url } = await pro.upload('avatar', await plainPicture('green'));
+  const { url } = await pro.upload('avatar', await picture());
   assert.deepEqual(await hirer.get(url), await pro.get(url));
 });
 

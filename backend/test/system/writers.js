@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { inDays, peopleOn } from '../remote-people.js';
-import { plainPicture } from './every-feature.js';
+import { picture } from '../pictures.js';
 
 const isOutage = (error) => error instanceof TypeError || error.status === 503; // fetch fails with a TypeError
 
@@ -33,7 +33,7 @@ export async function everyItem(person, route) {
 async function newTeam(make, outages) {
   const [hirer, cook, rival] = [await make.hirer(), await make.pro(), await make.pro()];
   const { lat, lng, locality } = make.at();
-  const picture = await plainPicture('teal');
+  const photo = await picture();
   const rounds = [];
   let avatar;
 
@@ -57,7 +57,7 @@ async function newTeam(make, outages) {
     const hire = await post(hirer, `/applications/${application.id}/hire`);
     await post(hirer, `/hires/${hire.id}/complete`);
     await post(hirer, `/hires/${hire.id}/review`, { stars: 4 });
-    if (rounds.length % 3 === 0) avatar = await persist(() => cook.upload('avatar', picture), outages);
+    if (rounds.length % 3 === 0) avatar = await persist(() => cook.upload('avatar', photo), outages);
     rounds.push({ jobId: job.id, hireId: hire.id });
   }
 
