@@ -1,1 +1,57 @@
-export default {};
+export default {
+  id: {
+    title: 'ID check',
+    card: 'Your ID',
+    type: 'Kind of ID',
+    types: {
+      pan: 'PAN',
+      voter: 'Voter ID',
+      driving: 'Driving licence',
+      passport: 'Passport',
+      aadhaar: 'Masked Aadhaar',
+    },
+    masked: 'Send only a masked Aadhaar, with the first 8 digits hidden.',
+    number: 'ID number',
+    last4: 'Only the last 4 digits leave your phone.',
+    unusual: 'This looks unusual. If it matches your card, send it.',
+    file: 'Photo or PDF, up to 5 MB',
+    private: 'Only a moderator sees it. It is erased after the check.',
+    add: 'Add the ID',
+    change: 'Added. Change it',
+    send: 'Send for checking',
+    sent: 'ID sent',
+    again: 'Send another ID',
+    status: {
+      none: 'Get a badge that hirers trust. The name on the ID must match your profile.',
+      pending: 'Waiting for a moderator. We will tell you the result.',
+      verified: 'Your ID is checked. Sending another removes the badge until that is checked.',
+      rejected: 'Not accepted: %{reason}',
+    },
+  },
+  report: {
+    title: 'Report',
+    why: 'What is wrong?',
+    details: 'Tell us more',
+    send: 'Send report',
+    sent: 'Thank you. A moderator will look at it. The other person is not told who reported.',
+    reasons: {
+      abuse: 'Abuse or threats',
+      fraud: 'Fraud',
+      fake: 'False details',
+      discrimination: 'Discrimination',
+      spam: 'Spam',
+      other: 'Something else',
+    },
+  },
+  block: {
+    action: 'Block this person',
+    ask: 'Block this person?',
+    yes: 'Block',
+    effect:
+      'You will not see each other, chat or call. Open applications, invitations and offers between you end.',
+    done: 'Blocked',
+    list: 'Blocked people',
+    none: 'You have not blocked anyone.',
+    undo: 'Unblock',
+  },
+};

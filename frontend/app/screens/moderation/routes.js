@@ -1,1 +1,19 @@
-export default [];
+import { IdQueueScreen } from './IdQueueScreen';
+import { LogScreen, PeopleScreen, TicketsScreen } from './listScreens';
+import { ReportsScreen } from './ReportsScreen';
+
+const tab = (name, component, path, icon, order) => ({
+  name,
+  component,
+  path: `moderation/${path}`,
+  audience: ['moderator'],
+  tab: { icon, label: `moderation.tabs.${path}`, order },
+});
+
+export default [
+  tab('IdQueue', IdQueueScreen, 'ids', 'id-badge', 10),
+  tab('Reports', ReportsScreen, 'reports', 'report', 20),
+  tab('Tickets', TicketsScreen, 'tickets', 'comment', 30),
+  tab('People', PeopleScreen, 'people', 'people', 40),
+  { name: 'ModerationLog', component: LogScreen, path: 'moderation/log', audience: ['moderator'] },
+];
