@@ -1,60 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, ChipGroup, EmptyState, IconButton, PagedList, Screen, Sheet } from '../../../components';
-import { problemText, t } from '../../../locales';
+import { Button, ChipGroup, IconButton, Screen, Sheet } from '../../../components';
+import { t } from '../../../locales';
 import { goTo } from '../../../navigation/goTo';
 import { activeFilters, changeFilters, jobFromSearch, toParams } from '../filters';
-import { ProCard } from '../ProCard';
 import { recentSearches } from '../recent';
 import { RecentSearches, useRecentSearches } from '../RecentSearches';
 import { TickBar, useTicks } from '../ticks';
-import { cuisinesLike } from './cuisineWords';
 import { FilterSheet } from './FilterSheet';
-import { NoResults } from './NoResults';
 import { QuickChips } from './QuickChips';
-import { ResultsMap } from './ResultsMap';
+import { Results } from './Results';
 import { SearchBox } from './SearchBox';
 import { FiltersButton, Toolbar } from './Toolbar';
 import { useSearch } from './useSearch';
-
-function Results({ search, ticks, onMap, onChange, onEdit, onPost }) {
-  const { filters, results, problem } = search;
-  const { category, guestCount } = filters;
-
-  if (problem) {
-    const action = { label: t('search.changeGuests'), onPress: () => onEdit('guestCount') };
-    return <EmptyState icon="people" title={problemText(problem)} action={action} />;
-  }
-
-  function openProfile({ id }) {
-    search.remember();
-    goTo('ProDetail', toParams({ id, category, guestCount }));
-  }
-
-  const cuisines = [filters.cuisine, ...cuisinesLike(filters.q ?? '')];
-  const renderCard = (pro) => (
-    <ProCard
-      pro={pro}
-      category={category}
-      guestCount={guestCount}
-      cuisines={cuisines}
-      onPress={() => openProfile(pro)}
-      {...ticks.cardProps(pro.id)}
-    />
-  );
-  const empty = <NoResults query={search.query} filters={filters} onChange={onChange} onPost={onPost} />;
-
-  // With nothing to pin, the list's empty state is used, as it scrolls.
-  if (onMap && results.data?.items.length > 0) {
-    return (
-      <ResultsMap pages={results} center={search.place} radiusKm={filters.radiusKm} renderCard={renderCard} />
-    );
-  }
-  // The key takes a new search back to its top.
-  const key = JSON.stringify([search.query, search.sort]);
-  return <PagedList key={key} testID="results" query={results} renderItem={renderCard} empty={empty} />;
-}
 
 /** Its params are the filters, `sort`, and `ask` to begin with the questions of the category's task. */
 export function SearchScreen({ route, navigation }) {

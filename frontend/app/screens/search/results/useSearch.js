@@ -1,16 +1,11 @@
 import { SEARCH_SORTS } from '@cook/rules';
-import { useMe, usePagedQuery } from '../../../api';
+import { useMe } from '../../../api';
 import { activeFilters, readFilters, toParams } from '../filters';
 import { recentSearches } from '../recent';
 import { searchText } from './cuisineWords';
 import { guestsProblem } from './FilterSheet';
 
-const LONG_LIST = { pages: 2, freshMs: 5 * 60_000 };
-
-// Refreshing asks for every loaded page again, so a long list is left alone while its profiles are opened.
-const freshFor = ({ state }) => (state.data?.pages.length > LONG_LIST.pages ? LONG_LIST.freshMs : 0);
-
-/** The search that the screen's params describe, its results, and the ways to change it. */
+/** The search that the screen's params describe, and the ways to change it. */
 export function useSearch({ route, navigation }) {
   const { location: place } = useMe();
   const filters = readFilters(route.params);
@@ -21,7 +16,6 @@ export function useSearch({ route, navigation }) {
   const sort = sorts.find((id) => id === route.params?.sort) ?? sorts[0];
 
   const query = { ...filters, q: searchText(filters.q), lat: place.lat, lng: place.lng };
-  const results = usePagedQuery('/search', { ...query, sort }, { enabled: !problem, staleTime: freshFor });
 
   /** Keeps a search that has more to it than a radius. */
   function remember(search = filters) {
@@ -34,7 +28,6 @@ export function useSearch({ route, navigation }) {
     filters,
     problem,
     query,
-    results,
     sort,
     sorts,
     remember,
