@@ -1,5 +1,6 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 const VARIANTS = {
@@ -28,8 +29,8 @@ export function Card({
   const { box, band } = VARIANTS[variant];
   const classes = `overflow-hidden border-b border-strong ${box} ${grow ? 'flex-1' : ''}`;
 
-  const content = (
-    <>
+  return (
+    <Tappable classes={classes} label={label} onPress={onPress} testID={testID}>
       {title ? (
         <View className={`min-h-11 flex-row items-center gap-2 bg-tint px-3.5 ${band}`}>
           {icon ? <Icon name={icon} size={18} /> : null}
@@ -47,25 +48,6 @@ export function Card({
         </View>
       ) : null}
       <View className={flush ? '' : 'gap-3 p-3.5'}>{children}</View>
-    </>
-  );
-
-  if (!onPress) {
-    return (
-      <View testID={testID} className={classes}>
-        {content}
-      </View>
-    );
-  }
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={() => onPress()}
-      testID={testID}
-      className={`${classes} active:opacity-70`}
-    >
-      {content}
-    </Pressable>
+    </Tappable>
   );
 }

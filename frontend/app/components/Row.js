@@ -1,5 +1,6 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 /** A list row, for a flush Card or a list. `leading` and `trailing` replace the icon and the chevron. */
@@ -7,8 +8,8 @@ export function Row({ title, subtitle, icon, leading, trailing, danger, divider,
   const tone = danger ? 'danger' : undefined;
   const classes = `min-h-14 flex-row items-center gap-3 px-3.5 py-2 ${divider ? 'border-t border-accent' : ''}`;
 
-  const content = (
-    <>
+  return (
+    <Tappable classes={classes} label={label} onPress={onPress} testID={testID}>
       {leading ?? (icon ? <Icon name={icon} size={20} tone={tone} /> : null)}
       <View className="flex-1">
         <Text variant="label" tone={tone}>
@@ -21,25 +22,6 @@ export function Row({ title, subtitle, icon, leading, trailing, danger, divider,
         ) : null}
       </View>
       {trailing ?? (onPress ? <Icon name="chevron-right" tone={tone} /> : null)}
-    </>
-  );
-
-  if (!onPress) {
-    return (
-      <View testID={testID} className={classes}>
-        {content}
-      </View>
-    );
-  }
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={() => onPress()}
-      testID={testID}
-      className={`${classes} active:opacity-70`}
-    >
-      {content}
-    </Pressable>
+    </Tappable>
   );
 }
