@@ -145,6 +145,26 @@ test('Download my data saves one file, with the photos in it', async ({ make, op
   expect(files.map(({ base64 }) => base64)).toEqual([(await hirer.get(url)).toString('base64')]);
 });
 
+test('a suspended user sees why, and can delete the account but not erase it early', async ({
+  make,
+  open,
+  server,
+}) => {
+  const pro = await make.pro();
+  const page = await open(pro);
+  await (await make.moderator()).post(`/moderation/users/${pro.id}/suspend`, { reason: 'Abusive messages' });
+  await page.reload();
+  await expect(page.getByText('Abusive messages').first()).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Delete account').click();
+  await confirmDeletion(page);
+  await button(page, 'Done').click();
+  await enterCode(page, server, pro.phone);
+  await expect(page.getByText('A suspended account cannot be erased early.')).toBeVisible();
+  await expect(button(page, 'Erase now')).toHaveCount(0);
+});
+
 for (const theme of ['light', 'dark']) {
   test(`the deletion screens are accessible in the ${theme} theme`, async ({ make, open, server }) => {
     const hirer = await make.hirer();

@@ -166,5 +166,5 @@ export async function liveMarkedLives(world) {
   });
   await store(world, 'blocks', { blockerId: leavers.pro.id, blockedId: onlooker.id });
   await world.settled();
-  return { make, leavers, others };
+  return { make, leavers, others, moderator };
 }

@@ -23,7 +23,7 @@ async function everyRow() {
 
 const mentioning = (needles) => (row) => needles.some((needle) => row.includes(needle));
 
-const { make, leavers, others } = await liveMarkedLives(world);
+const { make, leavers, others, moderator } = await liveMarkedLives(world);
 const gone = Object.values(leavers);
 const goneIds = gone.map(({ id }) => id);
 const needles = [
@@ -90,6 +90,7 @@ test('from the request on, nothing that the others can read names them', async (
   const reads = [
     [others.hirer, ['/suggestions', '/favourites', '/offers', '/hires', '/jobs/mine', '/notifications']],
     [others.pro, ['/jobs/board', '/jobs/invited', '/applications', '/offers', '/hires', '/notifications']],
+    [moderator, ['/moderation/verifications']],
   ];
   for (const [reader, routes] of reads) {
     for (const route of routes) {

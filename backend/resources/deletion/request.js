@@ -13,6 +13,7 @@ import { endOffers } from '../offers/offers.js';
 import { blockedWith, lockUsers } from '../people/people.js';
 import { recountRatings } from '../reviews/reviews.js';
 import { refreshListing } from '../search/listings.js';
+import { withdrawPendingId } from '../verification/verification.js';
 
 export async function previewDeletion(ctx) {
   const me = ctx.user.id;
@@ -68,10 +69,8 @@ async function tellChatPartners(ctx, userId) {
 
 /** No moderator will look at it now, and an ID is too sensitive to wait for the purge. */
 async function withdrawWaitingId(ctx, userId) {
-  await sql`delete from id_verifications where pro_id = ${userId} and status = 'pending'`.execute(ctx.db);
-  await sql`update profiles set verification = 'none' where user_id = ${userId} and verification = 'pending'`.execute(
-    ctx.db,
-  );
+  await withdrawPendingId(ctx, userId);
+  // A file may also have been uploaded and never submitted.
   const { rows } = await sql`select id from media where owner_id = ${userId} and kind = 'id_doc'`.execute(
     ctx.db,
   );
