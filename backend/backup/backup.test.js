@@ -36,7 +36,7 @@ async function contents(ctx) {
     const { rows } = await ctx.database.pool.query(`SELECT * FROM ${name}`);
     all[name] = rows.map((row) => JSON.stringify(row)).sort();
   }
-  for (const key of await storedFiles({ ctx })) all[key] = await ctx.files.get(key);
+  for (const key of await storedFiles(ctx.files)) all[key] = await ctx.files.get(key);
   return all;
 }
 
@@ -100,7 +100,7 @@ test('the sample backup is restored and migrated whole', async (t) => {
   const ctx = await restored(t, SAMPLE);
   const all = await contents(ctx);
   for (const { name, rows } of tables) assert.equal(all[name].length, rows, name);
-  assert.equal((await storedFiles({ ctx })).length, files);
+  assert.equal((await storedFiles(ctx.files)).length, files);
   assert.match(all.messages.join(), /नमस्ते 🙏/);
 });
 
