@@ -192,3 +192,13 @@ test('a draft waits in its thread, and goes at sign-out', async () => {
   expect(JSON.stringify(queryClient.getQueriesData({}))).not.toMatch(/Half a thought|Message 1/);
   expect(isConnected()).toBe(false);
 });
+
+test('a message from the other side leads to Report', async () => {
+  await openThread();
+  await press(/^Lakshmi Iyer: Message 1/);
+  await press('Report this message');
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'Report',
+    params: { kind: 'message', id: messageAt(1).id, userId: PRO.id },
+  });
+});
