@@ -9,8 +9,16 @@ import { nodeTest, runSuites } from './suites.js';
 const later = (file, name) => async (args) => (await import(file))[name](args);
 
 const indexLocalities = later('../backend/services/localities/index.js', 'prepareLocalities');
+
+/** npm passes a stop signal to its shell, and some shells die of it without passing it on. */
+function stopWithNpm() {
+  const shell = process.ppid;
+  setInterval(() => process.ppid !== shell && process.kill(process.pid, 'SIGTERM'), 200).unref();
+}
+
 const serve = (entry) => () => {
   announce('Starting the server');
+  if (process.env.npm_lifecycle_event) stopWithNpm();
   return import(`../backend/${entry}.js`);
 };
 

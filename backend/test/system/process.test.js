@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import http from 'node:http';
 import { json } from 'node:stream/consumers';
 import { after, test } from 'node:test';
+import { ROOT } from '../../../scripts/shell.js';
 import { apiClient, newPhone, peopleOn } from '../remote-people.js';
 import { eventually, freePort, startServer } from '../server-process.js';
 import { embeddedStorage } from '../storage.js';
@@ -26,6 +27,12 @@ test('a setting that cannot work is named at start', async () => {
   await assert.rejects(startServer({ env: { DATABASE_URL } }), ({ message }) => {
     return message.includes('DATABASE_URL cannot be reached') && !message.includes('hunter2');
   });
+});
+
+test('stopping npm stops the server that it started', async () => {
+  const underNpm = await startServer({ command: ['npm', 'run', 'api'], cwd: ROOT });
+  await underNpm.stop('SIGTERM');
+  await assert.rejects(fetch(`${underNpm.url}/health`));
 });
 
 test('replies carry security headers', async () => {
