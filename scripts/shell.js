@@ -21,7 +21,7 @@ export async function run(program, args, { env, ...options } = {}) {
   const [code, signal] = await once(child, 'exit');
   if (code !== 0)
     throw new Error(
-      `"${[path.basename(program), ...args.slice(0, 3)].join(' ')}" failed (${code ?? signal})`,
+      `"${[path.basename(program), ...args.slice(0, 4)].join(' ')}" failed (${code ?? signal})`,
     );
 }
 
