@@ -37,6 +37,7 @@ const COMMANDS = {
   restore: [installBackend, later('../backend/backup/commands.js', 'restoreCommand')],
   test: [...EVERYTHING, runSuites],
   'test:cluster': [...EVERYTHING, later('./cluster.js', 'runClusterTests')],
+  bench: [...EVERYTHING, buildWeb, later('../bench/run.js', 'runBenchmarks')],
   'test:package': [installBackend, () => nodeTest([inRoot('scripts', 'package.check.js')])],
 };
 

@@ -79,6 +79,12 @@ test('the sample hirer has chats to carry on', async () => {
   assert.ok(threads.length >= 2 && threads.every(({ canCall }) => canCall));
 });
 
+test('some professionals have the badge, and one ID waits for the moderator', async () => {
+  const moderator = people.find(({ role }) => role === 'moderator');
+  assert.equal((await itemsAt(moderator, '/moderation/verifications')).length, 1);
+  assert.ok((await itemsAt(hirer, '/suggestions')).some(({ verified }) => verified));
+});
+
 test('a restart keeps the data and adds no more', async () => {
   const before = await itemsAt(hirer, '/jobs/mine');
   await server.restart();

@@ -4,11 +4,13 @@ import { addChats } from './chats.js';
 import { CITIES } from './cities.js';
 import { createDice } from './dice.js';
 import { addOpenJobs, addPastHires, addThingsToDo } from './hiring.js';
+import { addIdChecks } from './id-checks.js';
 import { FIRST_COOK_AT, samplePhone, signUpCity } from './people.js';
 import { drawDishes } from './pictures.js';
 import { createStage } from './stage.js';
 
 const [HOME] = CITIES;
+const MODERATOR_PHONE = samplePhone(9, 0);
 
 /** The accounts that the Welcome screen offers. All are in the first city, which has the most going on. */
 export const SAMPLE_ACCOUNTS = [
@@ -18,7 +20,7 @@ export const SAMPLE_ACCOUNTS = [
     const at = HOME.kinds.indexOf(kind);
     return { role: 'pro', name: HOME.cooks[at], phone: samplePhone(0, FIRST_COOK_AT + at) };
   }),
-  { role: 'moderator', name: 'Sample moderator', phone: samplePhone(9, 0) },
+  { role: 'moderator', name: 'Sample moderator', phone: MODERATOR_PHONE },
 ];
 
 async function addGalleries({ dice }, { cooks }) {
@@ -44,6 +46,12 @@ export const addSampleData = (ctx) =>
       await addOpenJobs(tools, town);
       towns.push(town);
     }
+    const moderator = await tools.stage.newPerson(MODERATOR_PHONE);
+    await addIdChecks(
+      tools,
+      towns.flatMap(({ cooks }) => cooks),
+      moderator,
+    );
     await addGalleries(tools, towns[0]);
     await addThingsToDo(tools, towns[0]);
     await addChats(tools, towns[0]);
