@@ -14,7 +14,8 @@ export const CONTENT_POLICY = {
   // React Native for Web writes its styles into the page.
   styleSrc: ["'self'", "'unsafe-inline'"],
   baseUri: ["'none'"],
-  objectSrc: ["'none'"],
+  // A moderator opens a PDF ID in a tab, which inherits this policy.
+  objectSrc: ['blob:'],
   frameAncestors: ["'none'"],
 };
 
