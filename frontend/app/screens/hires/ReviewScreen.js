@@ -64,7 +64,7 @@ function ReviewForm({ hire, deleting, onDone }) {
       onDone();
     },
   });
-  useLeaveGuard({ unsaved: form.unsaved && !deleting.isPending });
+  useLeaveGuard({ ...form, unsaved: form.unsaved && !deleting.isPending });
 
   const { stars } = form.values;
   const editNote = review

@@ -87,7 +87,7 @@ function JobDetail({ job }) {
     send: (input) => api.post(`/jobs/${id}/applications`, input),
     onSuccess: () => toast(t('jobs.detail.sent')),
   });
-  useLeaveGuard({ unsaved: mayApply && form.unsaved });
+  useLeaveGuard({ ...form, unsaved: mayApply && form.unsaved });
 
   const mayChat = Boolean(application || job.invited);
   const footer = (mayChat || mayApply) && (
