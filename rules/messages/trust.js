@@ -9,6 +9,7 @@ export const en = {
   id_decided: 'This ID has already been decided.',
   already_suspended: 'This account is already suspended.',
   not_suspended: 'This account is not suspended.',
+  own_content: 'You wrote this yourself, so you cannot report it.',
   report_decided: 'This report has already been dealt with.',
   ticket_full: 'This conversation is full. Start a new one.',
 
@@ -30,6 +31,7 @@ export const hi = {
   id_decided: 'इस पहचान पत्र पर फ़ैसला हो चुका है।',
   already_suspended: 'यह खाता पहले से रुका हुआ है।',
   not_suspended: 'यह खाता रुका हुआ नहीं है।',
+  own_content: 'यह आपने खुद लिखा है, इसलिए इसकी शिकायत नहीं हो सकती।',
   report_decided: 'इस शिकायत पर फ़ैसला हो चुका है।',
   ticket_full: 'यह बातचीत भर गई है। नई बातचीत शुरू करें।',
 

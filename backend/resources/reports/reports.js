@@ -14,7 +14,7 @@ const REPORTING = { max: 30, seconds: 86_400 };
 /** Gives nothing back, since the account behind a review is not the reporter's to know. */
 export async function fileReport(ctx, { kind, id: subjectId, reason, details = null }) {
   const targetUserId = await SUBJECTS[kind].authorOf(ctx, subjectId);
-  if (targetUserId === ctx.user.id) throw notFound();
+  if (targetUserId === ctx.user.id) throw conflict('own_content');
   await lockCaller(ctx, targetUserId);
   await throttle(ctx, 'reports', ctx.user.id, REPORTING);
   await ctx.db

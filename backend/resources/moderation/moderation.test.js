@@ -1,0 +1,57 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { refused, startWorld } from '../../test/world.js';
+
+const world = await startWorld();
+const moderator = await world.patch().moderator();
+
+const find = async (q) =>
+  (await moderator.get(`/moderation/users?q=${encodeURIComponent(q)}`)).items.map(({ id }) => id);
+const move = ({ id }, name, reason) => moderator.post(`/moderation/users/${id}/${name}`, { reason });
+
+test('people are found by part of a name, or by a whole contact however it is typed', async () => {
+  const make = world.patch();
+  const pro = await make.pro({ name: 'Farida Begum', contact: '+919876543210' });
+  const hirer = await make.hirer({ businessName: 'Monsoon Café', contact: 'owner@example.com' });
+
+  for (const q of [' fARIDA ', 'begum', '098765-43210', '९८७६५४३२१०'])
+    assert.deepEqual(await find(q), [pro.id]);
+  for (const q of ['monsoon', ' Owner@Example.com']) assert.deepEqual(await find(q), [hirer.id]);
+  for (const q of ['98765', 'owner@', '%', '_', "'; --"]) assert.deepEqual(await find(q), []);
+  assert.doesNotMatch(JSON.stringify(await moderator.get('/moderation/users?q=Farida')), /9876543210/);
+
+  await pro.post('/me/deletion');
+  assert.deepEqual(await find('Farida'), []);
+});
+
+test('a suspended cook leaves search at once and is listed until reinstated, and both moves are logged', async () => {
+  const make = world.patch();
+  const [hirer, pro] = [await make.hirer(), await make.pro()];
+  const { lat, lng } = make.at();
+  const results = async () => (await hirer.get(`/search?lat=${lat}&lng=${lng}&radiusKm=5`)).items.length;
+
+  await refused(move(pro, 'suspend', ' '), 422);
+  await move(pro, 'suspend', 'Threats');
+  await refused(move(pro, 'suspend', 'Again'), 409, 'already_suspended');
+  assert.deepEqual([await results(), await find('')], [0, [pro.id]]);
+  assert.equal((await pro.get('/me')).suspensionReason, 'Threats');
+
+  await move(pro, 'reinstate');
+  await refused(move(pro, 'reinstate'), 409, 'not_suspended');
+  assert.deepEqual([await results(), await find('')], [1, []]);
+  assert.deepEqual(
+    (await moderator.get('/moderation/log')).items.map(({ action, user, reason }) => [
+      action,
+      user.id,
+      reason,
+    ]),
+    [
+      ['reinstated', pro.id, null],
+      ['suspended', pro.id, 'Threats'],
+    ],
+  );
+});
+
+test('a moderator cannot be suspended', async () => {
+  await refused(move(await world.patch().moderator(), 'suspend', 'A quarrel'), 403);
+});
