@@ -74,3 +74,9 @@ create index on moderation_log (user_id);
 create index on moderation_log (moderator_id);
 
 create index on users (suspended_at, id) where suspended_at is not null;
+
+-- How many sign-in codes went by SMS on each day in India, so that the cap outlasts a restart.
+create table sms_counts (
+  day date primary key,
+  sent integer not null
+);

@@ -177,6 +177,7 @@ export const TABLES = {
   },
 
   erasures: { links: {}, notExported: 'Dates only' },
+  sms_counts: { links: {}, notExported: 'A number for each day' },
 };
 
 /** Every file has a row in `media`, and leaves storage when that row goes. */

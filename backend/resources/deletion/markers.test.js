@@ -53,7 +53,7 @@ function idsOfTheirThings() {
 test('the two have left their mark in every table that can hold one', async () => {
   const theirs = mentioning([...needles, ...idsOfTheirThings()]);
   const untouched = Object.keys(TABLES).filter((table) => !before[table].some(theirs));
-  assert.deepEqual(untouched.sort(), ['calls', 'erasures', 'file_removals']);
+  assert.deepEqual(untouched.sort(), ['calls', 'erasures', 'file_removals', 'sms_counts']);
   // With a database server and an object store, the data folder holds none of it to begin with.
   assert.equal((await bytesFound(ctx.config.dataDir, [MARKER])).length > 0, !ctx.config.databaseUrl);
 });
