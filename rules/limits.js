@@ -10,6 +10,7 @@ export const LIMITS = {
   reason: 500,
   message: 2000,
   cuisines: 15,
+  experienceYears: 60,
   amount: 1_00_00_000,
   slots: 70,
   gallery: 8,

@@ -43,7 +43,7 @@ const union = (weeks) => weeks.reduce((all, week) => all | week, 0n);
 /** The week covered by slots of `{ weekday, startTime, endTime }`. */
 export const weekOf = (slots) => union(slots.map(slotBits));
 
-const stepCount = (week) => week.toString(2).replace(/0/g, '').length;
+export const stepCount = (week) => week.toString(2).replace(/0/g, '').length;
 
 /**
  * The windows that a hirer wants, each as a week. A professional matches when they overlap every one.

@@ -14,7 +14,11 @@ function openServer(databaseUrl, log) {
   const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 5000, keepAlive: true });
   // A connection that breaks is dropped from the pool, and the query that was using it fails by itself.
   pool.on('error', (err) => log.warn({ err }, 'A database connection broke'));
-  pool.on('connect', (client) => client.on('error', () => {}));
+  pool.on('connect', (client) => {
+    client.on('error', () => {});
+    // The planner overrates the search's cost, and compiling it takes far longer than running it.
+    client.query('SET jit = off').catch(() => {});
+  });
   return { pool, scrub: async () => {}, close: () => pool.end() };
 }
 

@@ -44,17 +44,7 @@ export async function insertPros(db, pros, now = new Date()) {
     'profiles',
     pros.map(({ name, avatarId, lat, lng, locality, ...profile }) => profile),
   );
-  const listed = pros.filter((pro) => pro.visible).map(listingRows);
-  await insertMany(
-    db,
-    'listings',
-    listed.map(({ listing }) => listing),
-  );
-  await insertMany(
-    db,
-    'listingPoints',
-    listed.flatMap(({ points }) => points),
-  );
+  await insertMany(db, 'listings', pros.filter((pro) => pro.visible).flatMap(listingRows));
 }
 
 export async function insertJobs(db, jobs, now = new Date()) {

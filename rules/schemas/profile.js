@@ -37,7 +37,7 @@ export const profileInput = field.dropping(
         .setOf(field.oneOf(lists.COOKED_MENUS))
         .refine((menus) => menus.length > 0, 'choose_menu')
         .optional(),
-      experienceYears: field.optional(field.whole(0, 60)),
+      experienceYears: field.optional(field.whole(0, LIMITS.experienceYears)),
       rateDaily: field.optional(field.amount),
       rateMonthly: field.optional(field.amount),
       ratePerPlate: field.optional(field.amount),

@@ -71,7 +71,6 @@ export const TABLES = {
   },
 
   listings: { links: { pro_id: ERASED }, notExported: 'Derived from the profile' },
-  listing_points: { links: { pro_id: ERASED }, notExported: 'Derived from the profile' },
   job_points: { links: { job_id: ERASED, hirer_id: ERASED }, notExported: 'Derived from the jobs' },
 
   jobs: {

@@ -15,7 +15,7 @@ export async function announceJob(ctx, job) {
     category,
     ...(isEvent(category) && { guestCount, menuType }),
   };
-  const ids = (await findPros(ctx, query, NEAREST)).map(([card]) => card.id);
+  const ids = (await findPros(ctx, query, NEAREST)).map(({ id }) => id);
   const { rows } = await sql`
     select id from unnest(${ids}::uuid[]) pro (id)
     where (select count(*) from notifications

@@ -1,4 +1,4 @@
-// How the search tables spell places, lists and weeks. Rows and queries are both built from here.
+// How the search tables spell places, lists, weeks and cards. Rows and queries are both built from here.
 import {
   CATEGORY_IDS,
   COOKED_MENUS,
@@ -15,8 +15,8 @@ import {
 const RADIUS_MM = EARTH_RADIUS_KM * 1e6;
 const radians = (degrees) => (degrees * Math.PI) / 180;
 
-/** Strips of latitude about 556 m tall. The SQL functions use the same figure. */
-const BANDS_PER_DEGREE = 200;
+/** Strips of latitude about 556 m tall. */
+export const BANDS_PER_DEGREE = 200;
 
 /** A point in space, in millimetres. Straight-line distance between two grows with distance on the ground. */
 export function inSpace({ lat, lng }) {
@@ -47,8 +47,7 @@ export const cuisineMask = (cuisines) => maskOf(CUISINES, cuisines);
 
 // Each list with its first bit. The gaps leave room for a list to grow.
 const TRAITS = {
-  verified: [[true], 0],
-  menuTypes: [COOKED_MENUS, 1],
+  menuTypes: [COOKED_MENUS, 0],
   workTypes: [WORK_TYPES, 6],
   serviceStyles: [SERVICE_STYLES, 10],
   levels: [LEVELS, 15],
@@ -64,7 +63,22 @@ export const traitMask = (traits) =>
     0n,
   );
 
-export const weekBits = (week) => week.toString(2).padStart(WEEK_STEPS, '0');
+export const weekBits = (week) => `x${week.toString(16).padStart(WEEK_STEPS / 4, '0')}`;
+
+// A card is stored as a list of its values, which is half the size. Its row holds the id.
+// prettier-ignore
+export const CARD_FIELDS = [
+  'name', 'avatarUrl', 'lat', 'lng', 'locality', 'categories', 'cuisines', 'menuTypes', 'experienceYears',
+  'rateDaily', 'rateMonthly', 'ratePerPlate', 'maxGuests', 'ratingAvg', 'ratingCount', 'verified',
+];
+
+export const packCard = (card) => JSON.stringify(CARD_FIELDS.map((name) => card[name]));
+
+export function unpackCard(id, values) {
+  const card = { id };
+  for (let index = 0; index < CARD_FIELDS.length; index++) card[CARD_FIELDS[index]] = values[index];
+  return card;
+}
 
 /** Lower-case words, each after a space, so that finding ` lak` finds the start of a word. */
 export const searchWords = (text) =>

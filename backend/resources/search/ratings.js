@@ -1,5 +1,6 @@
 import { ratingAverage } from '@cook/rules';
 import { sql } from 'kysely';
+import { CARD_FIELDS } from './columns.js';
 
 /**
  * Puts the ratings of these locked profiles into what search reads. Someone who removes all their reviews
@@ -11,14 +12,10 @@ export async function refreshRatings(ctx, profiles) {
     average: ratingAverage(ratingStars, ratingCount),
     count: ratingCount,
   }));
+  const place = (name) => sql.lit(`{${CARD_FIELDS.indexOf(name)}}`);
   await sql`
-    with fresh as (
-      select * from json_to_recordset(${JSON.stringify(ratings)}) as (id uuid, average numeric, count int)
-    ), cards as (
-      update listings set card = (card::jsonb || jsonb_build_object('ratingAvg', average, 'ratingCount', count))::json
-      from fresh where pro_id = fresh.id
-    )
-    update listing_points set rating = average * 10 from fresh where pro_id = fresh.id and rating <> average * 10`.execute(
-    ctx.db,
-  );
+    update listings set rating = average * 10,
+      card = jsonb_set(jsonb_set(card::jsonb, ${place('ratingAvg')}, to_jsonb(average)), ${place('ratingCount')}, to_jsonb(count))
+    from json_to_recordset(${JSON.stringify(ratings)}) as fresh (id uuid, average numeric, count int)
+    where pro_id = fresh.id`.execute(ctx.db);
 }

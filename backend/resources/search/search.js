@@ -8,8 +8,9 @@ import {
   shownDistanceKm,
   wantedWeek,
 } from '@cook/rules';
-import { categoryNumber, cuisineMask, searchWords, traitMask, weekBits } from './columns.js';
-import { readCursor, searchAround, writeCursor } from './nearby.js';
+import { cuisineMask, searchWords, weekBits } from './columns.js';
+import { searchListings } from './listings.js';
+import { cursorAfter } from './nearby.js';
 
 const CUISINE_WORDS = CUISINES.map((cuisine) => [
   cuisine,
@@ -17,26 +18,40 @@ const CUISINE_WORDS = CUISINES.map((cuisine) => [
 ]);
 
 /** What is typed finds names whose words start that way, and cuisines likewise. */
-function textFilter(typed) {
-  if (!typed) return [null, 0];
+function givenText(typed) {
   const words = searchWords(typed);
-  // Only punctuation was typed. An empty pattern matches no name.
-  if (!words.length) return [[''], 0];
-  const named = CUISINE_WORDS.filter(([, label]) => words.every((word) => label.includes(word)));
-  return [
-    words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`),
-    cuisineMask(named.map(([cuisine]) => cuisine)),
-  ];
+  const named = CUISINE_WORDS.filter(
+    ([, label]) => words.length && words.every((word) => label.includes(word)),
+  );
+  const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  return {
+    // When only punctuation was typed, an empty pattern matches no name.
+    name_patterns: ['text[]', words.length ? patterns : ['']],
+    named_cuisines: ['int8', cuisineMask(named.map(([cuisine]) => cuisine))],
+  };
 }
 
-/** Up to `count` listed professionals who match a search query, as `[card, rank, mm]`. */
+/** Someone farther away has to be strictly better, which nobody is once `best` has been reached. */
+const orderBy = (rank, beats, best) => ({
+  rank,
+  beats,
+  worthLooking: `case when to_beat > ${best} then max_mm else 0 end`,
+});
+
+const ORDERS = {
+  rating: orderBy('-rating', 'rating > -to_beat::int', -50),
+  experience: orderBy('-experience', 'experience > -to_beat::int', -LIMITS.experienceYears),
+  rate: orderBy('rate', 'rate < to_beat::int', 1),
+};
+
+/** Up to `count` listed professionals who match a search query, as hits with a `card`. */
 export function findPros(ctx, query, count) {
   const windows = searchWindows(query);
-  return searchAround(ctx, 'find_pros', { point: query, radiusKm: query.radiusKm, viewerId: ctx.user?.id }, [
-    categoryNumber(searchCategory(query)),
-    cuisineMask(query.cuisine ? [query.cuisine] : []),
-    traitMask({
-      verified: [query.verifiedOnly],
+  const order = ORDERS[query.sort];
+  const need = {
+    category: searchCategory(query),
+    guests: query.guestCount,
+    traits: {
       hasRate: [query.withRate],
       menuTypes: menusNeeded(query.menuType),
       languages: [query.language],
@@ -44,27 +59,38 @@ export function findPros(ctx, query, count) {
       venueTypes: [query.venueType],
       workTypes: [query.workType],
       serviceStyles: [query.serviceStyle],
-    }),
-    query.guestCount ?? 0,
-    // Tenths of a star. The slack stops 4.4 × 10 from rounding up to 45.
-    Math.ceil((query.minRating ?? 0) * 10 - 1e-9),
-    windows.length ? weekBits(wantedWeek(windows)) : null,
-    windows.length > 1 ? windows.map(weekBits) : null,
-    ...textFilter(query.q),
-    query.sort ?? 'distance',
-    ...readCursor(query.cursor),
+    },
+  };
+  return searchListings(ctx, { ...query, point: query }, need, {
     count,
-  ]);
+    order,
+    where: [
+      order?.beats,
+      'rating >= min_rating and verified >= verified_only and cuisines & all_cuisines = all_cuisines',
+      query.q && '(cuisines & named_cuisines <> 0 or words like all (name_patterns))',
+      windows.length && 'bit_count(week & any_window) > 0',
+      windows.length > 1 &&
+        'not exists (select from unnest(every_window) one where bit_count(week & one) = 0)',
+    ],
+    given: {
+      // Tenths of a star. The slack stops 4.4 × 10 from rounding up to 45.
+      min_rating: ['int2', Math.ceil((query.minRating ?? 0) * 10 - 1e-9)],
+      verified_only: ['bool', Boolean(query.verifiedOnly)],
+      all_cuisines: ['int8', cuisineMask(query.cuisine ? [query.cuisine] : [])],
+      ...(query.q && givenText(query.q)),
+      ...(windows.length && { any_window: ['varbit', weekBits(wantedWeek(windows))] }),
+      ...(windows.length > 1 && { every_window: ['varbit[]', windows.map(weekBits)] }),
+    },
+  });
 }
 
 export async function searchPage(ctx, query) {
   const hits = await findPros(ctx, query, LIMITS.page + 1);
-  const [last, rank, mm] = hits[LIMITS.page - 1] ?? [];
   return {
     items: hits
       .slice(0, LIMITS.page)
-      .map(([card]) => ({ ...card, distanceKm: shownDistanceKm(query, card) })),
-    nextCursor: hits.length > LIMITS.page ? writeCursor(rank, mm, last.id) : null,
+      .map(({ card }) => ({ ...card, distanceKm: shownDistanceKm(query, card) })),
+    nextCursor: hits.length > LIMITS.page ? cursorAfter(hits[LIMITS.page - 1]) : null,
   };
 }
 

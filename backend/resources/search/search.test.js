@@ -156,6 +156,34 @@ test('typed text stays text', async () => {
   assert.ok((await refused(found('a\0'), 422)).fields.q);
 });
 
+test('a result is the same card as the profile gives', async () => {
+  const make = world.patch();
+  const cook = await make.pro({
+    categories: ['chef', 'catering'],
+    maxGuests: 300,
+    cuisines: ['goan'],
+    ratePerPlate: 450,
+  });
+  const { items } = await search(hirer, { ...make.at(), radiusKm: 5 });
+  const profiles = await hirer.get(`/pros?ids=${cook.id}&${queryString(make.at())}`);
+  assert.deepEqual(items, [rules.proCard.parse(profiles.items[0])]);
+});
+
+test('the longest name and locality that can be saved still fit in the index', async () => {
+  const make = world.patch();
+  const d = sample.dice(1);
+  // Marks at random, since PostgreSQL would compress a pattern.
+  const mark = () => String.fromCodePoint(d.int(0x1dc0, 0x1dff));
+  const piled = (length) =>
+    Array.from({ length: length * 10 }, (_, index) => (index % 10 ? mark() : 'क')).join('');
+  const cook = await make.pro({
+    name: piled(rules.LIMITS.name),
+    cuisines: rules.CUISINES.slice(0, rules.LIMITS.cuisines),
+  });
+  await cook.put('/me', { location: { ...make.at(), locality: piled(rules.LIMITS.locality) } });
+  assert.deepEqual(ids((await search(hirer, { ...make.at(), radiusKm: 5 })).items), [cook.id]);
+});
+
 test('a guest count that suits the other event category names it', async () => {
   const query = { ...world.patch().at(), radiusKm: 5, category: 'party_cook' };
   assert.equal(

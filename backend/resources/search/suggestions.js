@@ -1,9 +1,11 @@
 import {
   demandsOf,
   distanceKm,
+  EARTH_RADIUS_KM,
   jobWindows,
   shownDistanceKm,
   snap,
+  stepCount,
   suggestionReason,
   SUGGESTIONS,
   suggestionScore,
@@ -12,28 +14,57 @@ import {
 } from '@cook/rules';
 import { wholeList } from '../../database/paging.js';
 import { notFound } from '../../refusal.js';
-import { categoryNumber, traitMask, weekBits } from './columns.js';
-import { searchAround } from './nearby.js';
+import { chordMm, weekBits } from './columns.js';
+import { searchListings } from './listings.js';
+
+const { radiusKm, count, weights } = SUGGESTIONS;
+const real = (number) => `${number}::float8`;
+const DIAMETER_MM = 2 * EARTH_RADIUS_KM * 1e6;
+const NEAR_PER_MM = real(weights.near / chordMm(radiusKm));
+const PER_RATING = real(weights.rated / 50);
+
+const SHARE = 'bit_count(week & wanted_week) / wanted_steps';
+const SCORE = `${real(weights.near)} - ${real((weights.near * DIAMETER_MM) / (radiusKm * 1e6))} * asin(mm / ${real(DIAMETER_MM)})
+  + ${PER_RATING} * rating + ${real(weights.free)} * ${SHARE} + ${real(weights.verified)} * verified::int`;
+
+// How much of the best possible score someone can lose and still beat the last of the best so far.
+// The margin covers the difference between a straight line and the ground.
+const SPARE = `(best_score + to_beat / 1e12 + 1e-6)`;
+const SPARE_HERE = `(${SPARE} - nearest * ${NEAR_PER_MM})`;
+
+const BY_SCORE = {
+  count,
+  share: SHARE,
+  order: { rank: `round((${SCORE}) * -1e12)`, worthLooking: `${SPARE} / ${NEAR_PER_MM}` },
+  where: [
+    `rating >= (50 - least(50, floor(${SPARE_HERE} / ${PER_RATING})))::int`,
+    `verified >= (${SPARE_HERE} < ${real(weights.verified)})`,
+  ],
+};
 
 /** The best professionals for a need: `{ point, windows, category, guests, menus }`. */
-export async function bestFor(ctx, { point, windows, category, guests = 0, menus = [] }) {
-  const { radiusKm, count, weights } = SUGGESTIONS;
-  const hits = await searchAround(ctx, 'suggest_pros', { point, radiusKm, viewerId: ctx.user?.id }, [
-    categoryNumber(category),
-    traitMask({ menuTypes: menus }),
-    guests,
-    weekBits(wantedWeek(windows)),
-    count,
-    ...[weights.near, weights.rated, weights.free, weights.verified],
-  ]);
-  return hits.map(([card, overlapShare]) => {
-    const candidate = { ...card, overlapShare, distanceKm: distanceKm(point, card) };
-    return {
-      ...card,
+export async function bestFor(ctx, { point, windows, category, guests, menus = [] }) {
+  const week = wantedWeek(windows);
+  const hits = await searchListings(
+    ctx,
+    { point, radiusKm },
+    { category, guests, traits: { menuTypes: menus } },
+    {
+      ...BY_SCORE,
+      given: {
+        wanted_week: ['varbit', weekBits(week)],
+        wanted_steps: ['float8', stepCount(week) || 1],
+        best_score: ['float8', week ? 1 : 1 - weights.free],
+      },
+    },
+  );
+  return hits.map(({ card, share }) => {
+    const candidate = { ...card, overlapShare: share, distanceKm: distanceKm(point, card) };
+    return Object.assign(card, {
       distanceKm: shownDistanceKm(point, card),
       score: Math.round(suggestionScore(candidate) * 1e6) / 1e6,
       reason: suggestionReason(candidate),
-    };
+    });
   });
 }
 
