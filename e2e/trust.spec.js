@@ -1,7 +1,27 @@
-import { picture } from '../backend/test/pictures.js';
+import { PDF, picture, submitId } from '../backend/test/pictures.js';
 import { expect, expectAccessible, test } from './support/index.js';
 
-const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
+const DESKTOP = { viewport: { width: 1280, height: 800 }, isMobile: false, hasTouch: false };
+
+const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+const press = (scope, name) => button(scope, name).click();
+const cardOf = (desk, testId, text) => desk.getByTestId(testId).filter({ hasText: text });
+
+/** Takes a decision on a card of the console, and waits for the card to leave its queue. */
+async function decide(card, move, reason) {
+  const dialog = card.page().getByRole('dialog');
+  await press(card, move);
+  if (reason) await dialog.getByRole('textbox').fill(reason);
+  await press(dialog, move);
+  await expect(card).toHaveCount(0);
+}
+
+async function sendReport(page, reason) {
+  await page.getByRole('radio', { name: reason }).click();
+  await press(page, 'Send report');
+  await expect(page.getByText('A moderator will look at it')).toBeVisible();
+  await press(page, 'Done');
+}
 
 test('check 4: an ID goes from pending to a badge, and its number stays on the device', async ({
   make,
@@ -11,47 +31,108 @@ test('check 4: an ID goes from pending to a badge, and its number stays on the d
   const page = await open(pro, { path: 'id-check' });
   const sent = [];
   page.on('request', (request) => sent.push(request.url(), request.postData()));
-  await page.getByRole('radio', { name: 'PAN' }).click();
+  await page.getByRole('combobox', { name: 'Kind of ID' }).selectOption('PAN');
   await page.getByRole('textbox', { name: 'ID number' }).fill('acupa 7085 r');
   await press(page, 'Add the ID');
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose a file')]);
   await chooser.setFiles({ name: 'id.jpg', mimeType: 'image/jpeg', buffer: await picture() });
-  await expect(page.getByText('Added. Change it')).toBeVisible();
+  await expect(button(page, 'Change it')).toBeVisible();
+  await expectAccessible(page);
   await press(page, 'Send for checking');
   await expect(page.getByText('Waiting for a moderator')).toBeVisible();
   expect(sent.join()).not.toMatch(/acupa/i);
 
-  const desk = await open(await make.moderator(), { path: 'moderation/ids' });
-  const card = desk.getByTestId('id-submission').filter({ hasText: pro.name });
+  const desk = await open(await make.moderator(), { path: 'moderation/ids', ...DESKTOP });
+  const card = cardOf(desk, 'id-submission', pro.name);
   await press(card, 'View the ID');
-  await expect(card.getByRole('img', { name: 'View the ID' })).toBeVisible();
-  await press(card, 'Approve');
-  await press(desk, 'Approve');
-  await expect(page.getByText('Your ID is checked. The badge is on your profile').first()).toBeVisible();
-  expect((await pro.get(`/pros/${pro.id}`)).verified).toBe(true);
+  await expect(card.getByRole('img', { name: 'The ID of Kavita Joshi' })).toBeVisible();
+  await decide(card, 'Approve');
+  await expect(page.getByText('Hirers see the badge beside your name.')).toBeVisible();
+  await page.goto('notifications');
+  await expect(page.getByText('Your ID is checked. The badge is on your profile')).toBeVisible();
+
+  const profile = await open(await make.hirer(), { path: `pros/${pro.id}` });
+  await expect(profile.getByText('ID checked')).toBeVisible();
 });
 
-test('a reported cook is suspended, writes to Support and is answered live', async ({ make, open }) => {
-  const pro = await make.pro({ name: 'Ravi Menon' });
-  const reporting = await open(await make.hirer(), { path: `report/user/${pro.id}` });
-  await reporting.getByRole('radio', { name: 'Fraud' }).click();
-  await press(reporting, 'Send report');
-  await expect(reporting.getByText('A moderator will look at it')).toBeVisible();
+test('a moderator gets a PDF ID to open in a tab, and the cook reads why it was rejected', async ({
+  make,
+  open,
+}) => {
+  const pro = await make.pro({ name: 'Imran Sheikh' });
+  await submitId(pro, PDF);
+  const desk = await open(await make.moderator(), { path: 'moderation/ids', ...DESKTOP });
+  const card = cardOf(desk, 'id-submission', pro.name);
+  await press(card, 'View the ID');
+  // Not every build of Chromium has a PDF viewer, so the test reads what the tab would be given.
+  await desk.evaluate(() => {
+    globalThis.opened = new Promise((resolve) => (globalThis.open = resolve));
+  });
+  await press(card, 'Open the PDF');
+  const opened = await desk.evaluate(async () => {
+    const file = await (await fetch(await globalThis.opened)).blob();
+    return [file.type, await file.text()];
+  });
+  expect(opened).toEqual(['application/pdf', String(PDF)]);
 
-  const desk = await open(await make.moderator(), { path: 'moderation/reports' });
-  await press(desk, 'Suspend');
-  await desk.getByRole('textbox').fill('Took an advance');
-  await press(desk, 'Suspend');
-  await expect.poll(async () => (await pro.get('/me')).status).toBe('suspended');
+  await decide(card, 'Reject', 'The name differs');
+  const page = await open(pro, { path: 'id-check' });
+  await expect(page.getByText('Not accepted: The name differs')).toBeVisible();
+});
 
+test('a job, a review and a profile are reported from their screens, and a moderator acts on each', async ({
+  make,
+  open,
+}) => {
+  const [hirer, reader] = [await make.hirer({ name: 'Nikhil Bose' }), await make.hirer()];
+  const pro = await make.pro({ name: 'Ravi Menon', bio: 'Pay me an advance' });
+  const hire = await make.hire(hirer, pro);
+  await hirer.post(`/hires/${hire.id}/complete`);
+  await hirer.post(`/hires/${hire.id}/review`, { stars: 1, text: 'A string of insults' });
+  const job = await make.job(hirer, { description: 'There is a joining fee' });
+
+  const jobPage = await open(pro, { path: `jobs/${job.id}` });
+  await press(jobPage, 'Report this job');
+  await sendReport(jobPage, 'Fraud');
+  const profile = await open(reader, { path: `pros/${pro.id}` });
+  await profile.getByTestId('review').getByRole('button').click();
+  await sendReport(profile, 'Abuse or threats');
+  await press(profile, 'Report');
+  await sendReport(profile, 'Fraud');
+
+  const desk = await open(await make.moderator(), { path: 'moderation/reports', ...DESKTOP });
+  await expect(cardOf(desk, 'report', 'There is a joining fee')).toContainText('Nikhil Bose');
+  await expectAccessible(desk);
+  await decide(cardOf(desk, 'report', 'There is a joining fee'), 'Remove content');
+  expect((await pro.get('/jobs/board')).items).toEqual([]);
+  await decide(cardOf(desk, 'report', 'A string of insults'), 'Remove content');
+  expect((await reader.get(`/pros/${pro.id}`)).ratingCount).toBe(0);
+  await decide(cardOf(desk, 'report', 'Pay me an advance'), 'Suspend', 'Took an advance');
+  await expect(jobPage.getByText('Took an advance')).toBeVisible();
+});
+
+test('a suspended cook writes to Support, sees the newest answer live, and is reinstated', async ({
+  make,
+  open,
+}) => {
+  const [pro, moderator] = [await make.pro({ name: 'Gopal Nair' }), await make.moderator()];
+  await moderator.post(`/moderation/users/${pro.id}/suspend`, { reason: 'Abuse' });
   const page = await open(pro, { path: 'support' });
-  await page.getByRole('textbox').fill('Please look again');
+  await page.getByRole('textbox').fill(`Please look again.${'\nI did nothing.'.repeat(40)}`);
   await press(page, 'Send');
-  await expect(page.getByText('Automatic reply')).toBeVisible();
-  await desk.getByRole('tab', { name: 'Tickets' }).click();
-  await desk.getByText('Please look again').click();
+  await expect(page.getByText('Automatic reply')).toBeInViewport();
+
+  const desk = await open(moderator, { path: 'moderation/tickets', ...DESKTOP });
+  await desk.getByText('Gopal Nair').click();
   await desk.getByRole('textbox').fill('We are checking');
   await press(desk, 'Send');
-  await expect(page.getByText('We are checking')).toBeVisible();
+  await expect(page.getByText('We are checking')).toBeInViewport();
   await expectAccessible(page);
+  await press(desk, 'Close ticket');
+  await expect(page.getByText('Closed', { exact: true }).filter({ visible: true })).toBeVisible();
+
+  await press(desk, 'Back');
+  await desk.getByRole('tab', { name: 'People' }).click();
+  await decide(cardOf(desk, 'person', pro.name), 'Reinstate');
+  expect((await pro.get('/me')).status).toBe('active');
 });

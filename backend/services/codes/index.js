@@ -1,8 +1,7 @@
 import { invalid, Refusal } from '../../refusal.js';
+import { reserveSms } from './daily-cap.js';
 import { mailSender } from './mail.js';
 import { smsSender } from './sms.js';
-
-const DAY_SECONDS = 86_400;
 
 const print = (contact, code) => process.stdout.write(`Sign-in code for ${contact}: ${code}\n`);
 const sendNothing = () => {};
@@ -24,20 +23,18 @@ export function createCodeSender(config) {
   const senders = sendersFor(config);
   const dailyCap = !config.demo && config.codes.sms?.dailyCap;
 
-  async function send({ phone, email }, code, { limits, log }) {
+  async function send({ phone, email }, code, ctx) {
     const channel = phone ? 'phone' : 'email';
     if (!senders[channel]) throw invalid({ [channel]: { code: `${channel}_not_offered` } });
-    // Each SMS costs money, and anyone can ask for one.
-    if (phone && dailyCap && (await limits.take('sms', 'all', { max: dailyCap, seconds: DAY_SECONDS }))) {
-      log.warn('SMS_DAILY_CAP has been reached');
-      throw new Refusal(429, 'sms_used_up');
-    }
+    const uncount = phone && dailyCap && (await reserveSms(ctx, dailyCap));
     try {
       await senders[channel](phone ?? email, code);
     } catch (error) {
+      // An outage must not use up the day. After a timeout, though, the SMS may have gone.
+      if (uncount && error.name !== 'TimeoutError') await uncount();
       // The error's own words may quote the contact or the code.
       const cause = error.cause?.code ?? (typeof error.code === 'string' ? error.code : error.name);
-      log.error({ channel, cause, status: error.responseCode }, 'A code could not be sent');
+      ctx.log.error({ channel, cause, status: error.responseCode }, 'A code could not be sent');
       if (error.command === 'RCPT TO' && error.responseCode >= 550)
         throw invalid({ email: { code: 'email_not_sent' } });
       throw new Refusal(503, `${channel}_not_sent`);

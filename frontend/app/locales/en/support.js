@@ -4,11 +4,12 @@ export default {
   message: 'Your message',
   send: 'Send',
   close: 'Close ticket',
+  history: 'Your tickets',
+  noTickets: 'You have not written to us yet.',
   older: 'Show older',
   answers: 'Quick answers',
   acknowledgement: 'We have your message. A person will reply here, and you will be notified.',
   sender: {
-    user: 'User',
     moderator: 'Support',
     automatic: 'Automatic reply',
   },

@@ -4,11 +4,12 @@ export default {
   message: 'आपका संदेश',
   send: 'भेजें',
   close: 'टिकट बंद करें',
+  history: 'आपके टिकट',
+  noTickets: 'आपने अभी तक हमें नहीं लिखा है।',
   older: 'पुराने दिखाएँ',
   answers: 'आम सवाल',
   acknowledgement: 'आपका संदेश मिल गया। हमारी टीम यहीं जवाब देगी और आपको सूचना मिलेगी।',
   sender: {
-    user: 'उपयोगकर्ता',
     moderator: 'सहायता',
     automatic: 'अपने आप भेजा गया जवाब',
   },

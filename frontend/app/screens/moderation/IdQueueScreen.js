@@ -1,31 +1,36 @@
 import { View } from 'react-native';
 import { Card, Text } from '../../components';
 import { t } from '../../locales';
-import { formatDateTime, joinFacts } from '../../locales/format';
-import { Decision, PrivateFile, Queue } from './parts';
+import { formatDateTime } from '../../locales/format';
+import { idText } from '../trust/idText';
+import { Decision } from './Decision';
+import { PrivateFile } from './PrivateFile';
+import { Queue } from './Queue';
 
-function Submission({ item: { id, pro, idType, last4, fileUrl, fileType, createdAt } }) {
-  const decision = { path: `verifications/${id}`, about: pro.name };
+function Submission({ item }) {
+  const { id, pro, fileUrl, fileType, createdAt } = item;
+  const decision = { path: `verifications/${id}`, name: pro.name };
   return (
     <Card icon="id-badge" title={pro.name} testID="id-submission">
-      <Text>{joinFacts(t(`trust.id.types.${idType}`), `•••• ${last4}`, formatDateTime(createdAt))}</Text>
-      <Text variant="small">{t('moderation.check')}</Text>
-      <PrivateFile url={fileUrl} type={fileType} label={t('moderation.viewId')} />
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="label">{idText(item)}</Text>
+        <Text variant="small">{formatDateTime(createdAt)}</Text>
+      </View>
+      <PrivateFile
+        url={fileUrl}
+        type={fileType}
+        action={t('moderation.viewId')}
+        description={t('moderation.idOf', { name: pro.name })}
+      />
       <View className="flex-row gap-2">
-        <Decision move="reject" needsReason {...decision} />
-        <Decision move="approve" variant="primary" {...decision} />
+        <Decision move="reject" {...decision} />
+        <Decision move="approve" {...decision} />
       </View>
     </Card>
   );
 }
 
-// The key stops a recycled row from showing one person's ID under another's name.
 export function IdQueueScreen() {
-  return (
-    <Queue
-      name="ids"
-      path="/moderation/verifications"
-      renderItem={(item) => <Submission key={item.id} item={item} />}
-    />
-  );
+  const advice = <Text variant="small">{t('moderation.check')}</Text>;
+  return <Queue name="ids" path="/moderation/verifications" header={advice} Item={Submission} />;
 }

@@ -1,51 +1,96 @@
 import { REPORT_STATUSES } from '@cook/rules';
-import { useState } from 'react';
+import { Image } from 'expo-image';
 import { View } from 'react-native';
-import { Card, ChipGroup, Tag, Text } from '../../components';
+import { mediaUrl } from '../../api';
+import { Card, Stars, Tag, Text } from '../../components';
 import { t } from '../../locales';
 import { formatDateTime, joinFacts } from '../../locales/format';
-import { Decision, PrivateFile, Queue } from './parts';
+import { nameOf } from '../chat/wording';
+import { Decision } from './Decision';
+import { PrivateFile } from './PrivateFile';
+import { StatusQueue } from './Queue';
 
-function Report({ report: { id, kind, reason, details, status, reporter, target, content, createdAt } }) {
-  const decision = { path: `reports/${id}`, about: target.name };
+const PICTURE = { width: 128, height: 128 };
+
+/** A profile's pictures are public. One from a chat is fetched with the moderator's token. */
+function Pictures({ kind, urls }) {
+  const description = t('moderation.picture');
+  if (kind === 'message')
+    return <PrivateFile url={urls[0]} action={t('moderation.viewPicture')} description={description} />;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {urls.map((url) => (
+        <Image
+          key={url}
+          source={mediaUrl(url)}
+          contentFit="contain"
+          accessibilityLabel={description}
+          style={PICTURE}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** What was reported, set apart from what the reporter says of it. */
+function Content({ kind, content }) {
+  return (
+    <View className="gap-2 rounded-lg border-l-4 border-outline bg-page p-3">
+      {content ? null : <Text tone="muted">{t('moderation.noContent')}</Text>}
+      {content?.title ? <Text variant="label">{content.title}</Text> : null}
+      {content?.stars ? <Stars value={content.stars} /> : null}
+      {content?.text ? <Text selectable>{content.text}</Text> : null}
+      {content?.pictureUrls.length ? <Pictures kind={kind} urls={content.pictureUrls} /> : null}
+    </View>
+  );
+}
+
+function Decisions({ report: { id, kind, status, target, content } }) {
+  const name = nameOf(target);
+  const decision = { path: `reports/${id}`, name };
   const live = status !== 'dismissed';
-  const stars = content?.stars && t('common.stars', { count: content.stars });
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {status === 'open' ? <Decision move="dismiss" {...decision} /> : null}
+      {live && content ? (
+        <Decision move="remove" effect={t(`moderation.removal.${kind}`, { name })} {...decision} />
+      ) : null}
+      {target.suspendedAt ? <Decision move="reinstate" path={`users/${target.id}`} name={name} /> : null}
+      {live && target.id && !target.suspendedAt ? <Decision move="suspend" {...decision} /> : null}
+    </View>
+  );
+}
+
+function Report({ item }) {
+  const { kind, reason, details, reporter, target, content, createdAt } = item;
   return (
     <Card
       icon="report"
-      title={target.name}
+      title={nameOf(target)}
       aside={<Tag tone="plain" label={t(`moderation.kinds.${kind}`)} />}
+      testID="report"
     >
-      <Text variant="label">{joinFacts(t(`trust.report.reasons.${reason}`), details)}</Text>
-      <Text>{joinFacts(content?.title, stars, content?.text) || t('moderation.noText')}</Text>
-      {content?.pictureUrls.map((url) => (
-        <PrivateFile key={url} url={url} label={t('moderation.viewPicture')} />
-      ))}
-      <Text variant="small">
-        {joinFacts(t('moderation.by', { name: reporter.name }), formatDateTime(createdAt))}
-      </Text>
-      <View className="flex-row flex-wrap gap-2">
-        {status === 'open' ? <Decision move="dismiss" {...decision} /> : null}
-        {live && content ? <Decision move="remove" {...decision} /> : null}
-        {target.suspendedAt ? <Decision move="reinstate" {...decision} path={`users/${target.id}`} /> : null}
-        {live && target.id && !target.suspendedAt ? (
-          <Decision move="suspend" needsReason variant="danger" {...decision} />
-        ) : null}
+      <View className="gap-0.5">
+        <Text variant="label">{t(`trust.report.reasons.${reason}`)}</Text>
+        {details ? <Text>{details}</Text> : null}
+        <Text variant="small">
+          {joinFacts(t('moderation.by', { name: nameOf(reporter) }), formatDateTime(createdAt))}
+        </Text>
       </View>
+      <Content kind={kind} content={content} />
+      <Decisions report={item} />
     </Card>
   );
 }
 
 export function ReportsScreen() {
-  const [status, setStatus] = useState('open');
-  const options = REPORT_STATUSES.map((value) => ({ value, label: t(`moderation.status.${value}`) }));
   return (
-    <Queue
+    <StatusQueue
       name="reports"
       path="/moderation/reports"
-      params={{ status }}
-      filter={<ChipGroup name={t('moderation.show')} options={options} value={status} onChange={setStatus} />}
-      renderItem={(report) => <Report key={report.id} report={report} />}
+      statuses={REPORT_STATUSES}
+      words="moderation.status"
+      Item={Report}
     />
   );
 }

@@ -1,6 +1,8 @@
 import { IdQueueScreen } from './IdQueueScreen';
-import { LogScreen, PeopleScreen, TicketsScreen } from './listScreens';
+import { LogScreen } from './LogScreen';
+import { PeopleScreen } from './PeopleScreen';
 import { ReportsScreen } from './ReportsScreen';
+import { TicketsScreen } from './TicketsScreen';
 
 const tab = (name, component, path, icon, order) => ({
   name,

@@ -8,20 +8,11 @@ import { t } from '../../locales';
 import { formatPlace } from '../../locales/format';
 import { PlaceResults } from './PlaceResults';
 import { usePlaceChoice } from './usePlaceChoice';
+import { useSettled } from './useSettled';
 
-const TYPING_PAUSE_MS = 200;
 const PROBLEMS = ['refused', 'unavailable', 'slow', 'outside'];
 const ALL_INDIA = { center: { lat: 22, lng: 81 }, reachKm: 1500 };
 const RINGS_KM = [0.5, 1, 1.5];
-
-function useSettled(text) {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
-}
 
 function PickerMap({ choice: { place, anchor, moveTo } }) {
   if (place) return <Map center={anchor} ringsKm={RINGS_KM} chosen={place} onPress={moveTo} />;

@@ -1,16 +1,15 @@
 import { LIMITS, ticketInput } from '@cook/rules';
 import { useState } from 'react';
-import { api, usePagedQuery } from '../../api';
-import { Button, Card, QueryState, Row, Screen, Sheet, Text, TextArea } from '../../components';
+import { api } from '../../api';
+import { Button, Card, Row, Screen, Sheet, Text, TextArea } from '../../components';
 import { useAppForm, useLeaveGuard } from '../../forms';
 import { t } from '../../locales';
 import { goTo } from '../../navigation/goTo';
-import { TicketCard } from './TicketCard';
+import { TicketHistory } from './TicketHistory';
 
 const TOPICS = ['fees', 'phone', 'badge', 'safety'];
 
 export function SupportScreen() {
-  const history = usePagedQuery('/support/tickets');
   const [topic, setTopic] = useState(null);
   const form = useAppForm({
     schema: ticketInput,
@@ -39,12 +38,7 @@ export function SupportScreen() {
           />
         ))}
       </Card>
-      <QueryState compact query={history}>
-        {({ items }) => items.map((ticket) => <TicketCard key={ticket.id} ticket={ticket} />)}
-      </QueryState>
-      {history.hasNextPage ? (
-        <Button variant="link" label={t('support.older')} onPress={history.fetchNextPage} />
-      ) : null}
+      <TicketHistory />
       {topic ? (
         <Sheet open onClose={() => setTopic(null)} title={t(`support.topics.${topic}.question`)}>
           <Text>{t(`support.topics.${topic}.answer`)}</Text>

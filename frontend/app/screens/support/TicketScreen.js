@@ -1,18 +1,63 @@
 import { ticketInput } from '@cook/rules';
-import { View } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, View } from 'react-native';
 import { api, useApiQuery, useMe } from '../../api';
-import { Button, Input, QueryState, Screen, Text } from '../../components';
+import { Button, hasData, IconButton, Input, QueryState, Screen, Text } from '../../components';
 import { useAction, useAppForm, useLeaveGuard } from '../../forms';
 import { t } from '../../locales';
 import { formatRecent, joinFacts } from '../../locales/format';
+import { standingOf, titleOf } from '../moderation/wording';
 
-function Message({ message: { sender, text, createdAt }, own }) {
+function Message({ message: { sender, text, createdAt }, mine }) {
+  const signature = sender !== 'user' && t(`support.sender.${sender}`);
   return (
     <View
-      className={`max-w-[85%] rounded-result px-3.5 py-2 ${own ? 'self-end bg-tint' : 'self-start bg-card'}`}
+      className={`max-w-[85%] rounded-result px-3.5 py-2 ${mine ? 'self-end bg-tint' : 'self-start bg-card'}`}
     >
       <Text selectable>{text ?? t('support.acknowledgement')}</Text>
-      <Text variant="small">{joinFacts(t(`support.sender.${sender}`), formatRecent(createdAt))}</Text>
+      <Text variant="small">{joinFacts(signature, formatRecent(createdAt))}</Text>
+    </View>
+  );
+}
+
+/** Keeps the newest message in view when one arrives, and when the keyboard takes up room. */
+function Messages({ messages, moderating }) {
+  const scroll = useRef(null);
+  const showNewest = () => scroll.current?.scrollToEnd({ animated: false });
+  return (
+    <ScrollView
+      ref={scroll}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="gap-2 px-4 py-3"
+      onContentSizeChange={showNewest}
+      onLayout={showNewest}
+    >
+      {messages.map((message) => (
+        <Message key={message.id} message={message} mine={moderating !== (message.sender === 'user')} />
+      ))}
+    </ScrollView>
+  );
+}
+
+function Reply({ id }) {
+  const form = useAppForm({
+    schema: ticketInput,
+    defaultValues: { text: '' },
+    send: (message) => api.post(`/support/tickets/${id}/messages`, message),
+    onSuccess: () => form.reset({ text: '' }),
+  });
+  useLeaveGuard(form);
+  return (
+    <View className="flex-row items-start gap-2">
+      <Input grow name={t('support.message')} placeholder={t('support.message')} {...form.field('text')} />
+      <IconButton
+        icon="paper-airplane"
+        variant="filled"
+        label={t('support.send')}
+        disabled={form.busy || !form.values.text.trim()}
+        onPress={form.submit}
+      />
     </View>
   );
 }
@@ -22,43 +67,24 @@ export function TicketScreen({ route }) {
   const moderating = useMe().role === 'moderator';
   const query = useApiQuery(`/support/tickets/${id}`, undefined, { meta: { persist: !moderating } });
   const close = useAction(() => api.post(`/moderation/tickets/${id}/close`));
-  const form = useAppForm({
-    schema: ticketInput,
-    defaultValues: { text: '' },
-    send: (message) => api.post(`/support/tickets/${id}/messages`, message),
-    onSuccess: () => form.reset({ text: '' }),
-  });
-  useLeaveGuard(form);
-  const ticket = query.data;
-  const canClose = moderating && ticket && ticket.status !== 'closed';
+  const ticket = hasData(query) ? query.data : null;
+  const asker = moderating && ticket?.user;
 
   return (
     <Screen
-      title={(moderating && ticket?.user.name) || t('support.title')}
-      subtitle={ticket && t(`support.status.${ticket.status}`)}
-      actions={canClose ? <Button variant="link" label={t('support.close')} onPress={close.mutate} /> : null}
-      footer={
-        <View className="flex-row items-start gap-2">
-          <Input
-            grow
-            name={t('support.message')}
-            placeholder={t('support.message')}
-            {...form.field('text')}
-          />
-          <Button label={t('support.send')} busy={form.busy} onPress={form.submit} />
-        </View>
+      title={asker ? titleOf(asker) : t('support.title')}
+      subtitle={ticket && joinFacts(t(`support.status.${ticket.status}`), asker && standingOf(asker))}
+      actions={
+        asker && ticket.status !== 'closed' ? (
+          <Button variant="link" label={t('support.close')} busy={close.isPending} onPress={close.mutate} />
+        ) : null
       }
+      header={<View className="h-1.5 border-b border-accent" />}
+      footer={ticket && <Reply id={id} />}
+      scroll={false}
     >
       <QueryState query={query}>
-        {({ messages }) =>
-          messages.map((message) => (
-            <Message
-              key={message.id}
-              message={message}
-              own={message.sender === (moderating ? 'moderator' : 'user')}
-            />
-          ))
-        }
+        {({ messages }) => <Messages messages={messages} moderating={moderating} />}
       </QueryState>
     </Screen>
   );

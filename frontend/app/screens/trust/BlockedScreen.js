@@ -1,32 +1,40 @@
 import { api, usePagedQuery } from '../../api';
-import { Avatar, Button, Card, EmptyState, PagedList, Row, Screen } from '../../components';
+import { Avatar, Button, Card, EmptyState, PagedList, Row, Screen, toast } from '../../components';
 import { useAction } from '../../forms';
 import { t } from '../../locales';
 
+function BlockedPerson({ person: { id, name, avatarUrl } }) {
+  const unblock = useAction(() => api.delete(`/blocks/${id}`), {
+    onSuccess: () => toast(t('trust.block.undone')),
+  });
+  return (
+    <Card flush>
+      <Row
+        title={name}
+        leading={<Avatar name={name} url={avatarUrl} size="small" />}
+        trailing={
+          <Button
+            size="small"
+            variant="secondary"
+            label={t('trust.block.undo')}
+            name={t('trust.block.undoFor', { name })}
+            busy={unblock.isPending}
+            onPress={unblock.mutate}
+          />
+        }
+      />
+    </Card>
+  );
+}
+
 export function BlockedScreen() {
   const query = usePagedQuery('/blocks');
-  const unblock = useAction((id) => api.delete(`/blocks/${id}`));
   return (
     <Screen title={t('trust.block.list')} scroll={false}>
       <PagedList
         query={query}
-        empty={<EmptyState icon="blocked" title={t('trust.block.none')} />}
-        renderItem={({ id, name, avatarUrl }) => (
-          <Card flush>
-            <Row
-              title={name}
-              leading={<Avatar name={name} url={avatarUrl} size="small" />}
-              trailing={
-                <Button
-                  size="small"
-                  variant="secondary"
-                  label={t('trust.block.undo')}
-                  onPress={() => unblock.mutate(id)}
-                />
-              }
-            />
-          </Card>
-        )}
+        empty={<EmptyState icon="blocked" title={t('trust.block.none')} message={t('trust.block.how')} />}
+        renderItem={(person) => <BlockedPerson key={person.id} person={person} />}
       />
     </Screen>
   );

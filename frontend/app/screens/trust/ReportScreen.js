@@ -30,6 +30,8 @@ export function ReportScreen({ navigation, route }) {
   });
   useLeaveGuard(form);
 
+  const question = t(`trust.report.why.${kind}`, { defaultValue: t('trust.report.title') });
+
   function leave() {
     toast(t('trust.block.done'));
     navigation.popToTop();
@@ -38,14 +40,20 @@ export function ReportScreen({ navigation, route }) {
   return (
     <Screen
       title={t('trust.report.title')}
-      footer={sent ? null : <Button label={t('trust.report.send')} busy={form.busy} onPress={form.submit} />}
+      footer={
+        sent ? (
+          <Button label={t('common.done')} onPress={navigation.goBack} />
+        ) : (
+          <Button label={t('trust.report.send')} busy={form.busy} onPress={form.submit} />
+        )
+      }
     >
       {sent ? (
         <Notice tone="green" icon="check" text={t('trust.report.sent')} />
       ) : (
-        <Card icon="report" title={t('trust.report.why')}>
+        <Card icon="report" title={question}>
           <ChipGroup
-            name={t('trust.report.why')}
+            name={question}
             options={REPORT_REASONS.map((value) => ({ value, label: t(`trust.report.reasons.${value}`) }))}
             {...form.field('reason')}
           />
