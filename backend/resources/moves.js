@@ -2,16 +2,23 @@ import { canMove, MOVES } from '@cook/rules';
 import { conflict, notFound } from '../refusal.js';
 import { lockCaller, lockPair } from './people/people.js';
 
-/** The status that the caller's move leads to. Refuses a move that the rules do not allow from here. */
-export function nextStatus(ctx, kind, move, { status }) {
-  if (!canMove(kind, move, status, ctx.user.role)) throw conflict();
+/** Refuses, with `code` if given, a move that the rules do not allow the caller from here. */
+export function requireMove(ctx, kind, move, { status }, code) {
+  if (!canMove(kind, move, status, ctx.user.role)) throw conflict(code);
+}
+
+/** The status that the caller's move leads to, if it is allowed. */
+export function nextStatus(ctx, kind, move, row) {
+  requireMove(ctx, kind, move, row);
   return MOVES[kind][move].to;
 }
 
 /** The column that holds the caller's id in a row about a hirer and a professional. */
 export const ownSide = (ctx) => `${ctx.user.role}Id`;
 
-export const otherSide = (ctx, row) => (ctx.user.role === 'hirer' ? row.proId : row.hirerId);
+export const otherRole = (ctx) => (ctx.user.role === 'hirer' ? 'pro' : 'hirer');
+
+export const otherSide = (ctx) => `${otherRole(ctx)}Id`;
 
 /**
  * Runs `query` for one row with `hirerId` and `proId`, which must be the caller's own; locks both people;
@@ -19,7 +26,7 @@ export const otherSide = (ctx, row) => (ctx.user.role === 'hirer' ? row.proId : 
  */
 export async function lockDealing(ctx, query, { reachable = false } = {}) {
   const read = () => query.where(ownSide(ctx), '=', ctx.user.id).executeTakeFirstOrThrow(notFound);
-  await (reachable ? lockPair : lockCaller)(ctx, otherSide(ctx, await read()));
+  await (reachable ? lockPair : lockCaller)(ctx, (await read())[otherSide(ctx)]);
   return read();
 }
 

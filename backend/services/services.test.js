@@ -7,7 +7,7 @@ import { readConfig } from '../config.js';
 import { openDatabase } from '../database/connect.js';
 import { eventually } from '../test/server-process.js';
 import { emptyStorage } from '../test/storage.js';
-import { filesContaining, tempFolder } from '../test/temp-folder.js';
+import { bytesFound, tempFolder } from '../test/temp-folder.js';
 import { createBus } from './bus.js';
 import { createFiles, diskFiles } from './files.js';
 import { createLimits } from './limits.js';
@@ -46,7 +46,7 @@ test('a draft left by a crash goes with its file', async () => {
   const folder = tempFolder();
   fs.writeFileSync(path.join(folder, 'photo.part'), 'half a face');
   await diskFiles(folder).remove('photo');
-  assert.deepEqual(filesContaining(folder, 'face'), []);
+  assert.deepEqual(bytesFound(folder, ['face']), []);
 });
 
 test("a message reaches its channel's subscribers, in order, until they leave", async () => {

@@ -1,7 +1,8 @@
 // What the deletion tests share.
-import fs from 'node:fs/promises';
-import path from 'node:path';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import sharp from 'sharp';
+import { cleanEnv, entryFile } from './server-process.js';
 
 export const photo = (shade = 120) =>
   sharp({ create: { width: 64, height: 48, channels: 3, background: { r: shade, g: 200, b: 90 } } })
@@ -39,15 +40,8 @@ export async function storedFiles(files) {
   return keys;
 }
 
-/** For each of `needles` that is in any byte under `folder`, the needle and the file. */
-export async function bytesFound(folder, needles) {
-  const found = [];
-  for (const entry of await fs.readdir(folder, { recursive: true, withFileTypes: true })) {
-    if (!entry.isFile()) continue;
-    const file = path.join(entry.parentPath, entry.name);
-    const bytes = await fs.readFile(file);
-    for (const needle of needles)
-      if (bytes.includes(needle)) found.push(`${needle} in ${path.relative(folder, file)}`);
-  }
-  return found;
+/** Purges all who have asked, in a process of its own that is killed at `step`, if given. Gives `[code, signal]`. */
+export function purgeInProcess(storage, step = '') {
+  const options = { env: { ...cleanEnv(), ...storage }, stdio: ['ignore', 'ignore', 'inherit'] };
+  return once(spawn(process.execPath, [entryFile('test/purge-process'), step], options), 'exit');
 }

@@ -7,13 +7,6 @@ import { inDays, newPhone } from './remote-people.js';
 export const MARKER = 'zqxvjk';
 export const KEPT_REVIEW = 'A review that is meant to stay';
 
-const store = (world, table, row) =>
-  world.ctx.db
-    .insertInto(table)
-    .values({ ...row, createdAt: world.ctx.now() })
-    .returningAll()
-    .executeTakeFirst();
-
 const pdf = (text) => Buffer.from(`%PDF-1.4\n% ${text}\n%%EOF\n`);
 
 /** Like the app, sends a key with every POST, so that its reply is stored too. */
@@ -58,8 +51,7 @@ async function join(world, make, role, label) {
     await person.put('/me/profile', { categories: ['house_cook'], radiusKm: 10, bio: mark('bio') });
     await person.upload('gallery', await photo(30));
   }
-  const ticket = await store(world, 'tickets', { userId: person.id });
-  await store(world, 'ticketMessages', { ticketId: ticket.id, sender: 'user', text: mark('ticket') });
+  await person.post('/support/tickets', { text: mark('ticket') });
   return person;
 }
 
@@ -79,14 +71,12 @@ async function chat(world, hirer, pro) {
   return said;
 }
 
-const report = (world, reporter, { target, named = target, ...subject }) =>
-  store(world, 'reports', {
-    ...subject,
-    reporterId: reporter.id,
-    targetUserId: target.id,
-    status: 'dismissed',
+const report = (reporter, kind, { id }, about) =>
+  reporter.post('/reports', {
+    kind,
+    id,
     reason: 'other',
-    details: `${reporter.mark('report')} about ${named.name}`,
+    details: `${reporter.mark('report')} about ${about.name}`,
   });
 
 async function deal(world, make, hirer, pro) {
@@ -126,22 +116,35 @@ async function deal(world, make, hirer, pro) {
   await hirer.put(`/favourites/${pro.id}`);
 
   const [, fromPro] = await chat(world, hirer, pro);
-  await report(world, hirer, { kind: 'user', subjectId: pro.id, target: pro });
-  await report(world, hirer, { kind: 'message', subjectId: fromPro.id, target: pro });
-  await report(world, pro, { kind: 'job', subjectId: job.id, target: hirer });
-  await report(world, pro, { kind: 'review', subjectId: review.id, target: hirer });
+  await report(hirer, 'user', pro, pro);
+  await report(hirer, 'message', fromPro, pro);
+  await report(pro, 'job', job, hirer);
+  await report(pro, 'review', review, hirer);
   return review;
 }
 
-async function submitId(world, pro, moderator) {
+async function submitId(pro) {
   const { id } = await pro.upload('id_doc', pdf(`${pro.name} on an ID`), 'id.pdf');
-  await store(world, 'idVerifications', { proId: pro.id, idType: 'pan', last4: '7085', docMediaId: id });
-  await store(world, 'moderationLog', {
-    moderatorId: moderator.id,
-    userId: pro.id,
-    action: 'id.rejected',
-    reason: `This is not ${pro.name}`,
+  await pro.post('/me/verification', { idType: 'pan', last4: '7085', docMediaId: id });
+}
+
+/** Rejects every ID, dismisses every report and answers every ticket, by name where it can. */
+async function moderate(moderator) {
+  async function each(queue, act) {
+    for (let cursor = ''; cursor !== null;) {
+      const page = await moderator.get(`/moderation/${queue}${cursor && `?cursor=${cursor}`}`);
+      for (const item of page.items) await act(item);
+      cursor = page.nextCursor;
+    }
+  }
+  await each('verifications', async ({ id, pro, fileUrl }) => {
+    await moderator.get(fileUrl);
+    await moderator.post(`/moderation/verifications/${id}/reject`, { reason: `This is not ${pro.name}` });
   });
+  await each('reports', ({ id }) => moderator.post(`/moderation/reports/${id}/dismiss`));
+  await each('tickets', ({ id, user }) =>
+    moderator.post(`/support/tickets/${id}/messages`, { text: `Thank you, ${user.name}` }),
+  );
 }
 
 /** Gives the two who will leave, and a hirer and a professional who dealt with them and with each other. */
@@ -155,16 +158,17 @@ export async function liveMarkedLives(world) {
   await deal(world, make, leavers.hirer, others.pro);
   await deal(world, make, leavers.hirer, leavers.pro);
   await deal(world, make, others.hirer, others.pro);
-  for (const pro of [leavers.pro, others.pro]) await submitId(world, pro, moderator);
 
   const onlooker = asInTheApp(await make.hirer());
-  await report(world, onlooker, {
-    kind: 'review',
-    subjectId: aboutLeaver.id,
-    target: others.hirer,
-    named: leavers.pro,
-  });
-  await store(world, 'blocks', { blockerId: leavers.pro.id, blockedId: onlooker.id });
+  await report(onlooker, 'review', aboutLeaver, leavers.pro);
+  await onlooker.post('/conversations', { userId: leavers.pro.id });
+  await leavers.pro.post('/blocks', { userId: onlooker.id });
+
+  const pros = [leavers.pro, others.pro];
+  for (const pro of pros) await submitId(pro);
+  await moderate(moderator);
+  // These are still waiting at the request.
+  for (const pro of pros) await submitId(pro);
   await world.settled();
   return { make, leavers, others, moderator };
 }

@@ -11,11 +11,16 @@ export function tempFolder() {
   return made.at(-1);
 }
 
-/** The files under `folder` whose bytes hold `text`. */
-export function filesContaining(folder, text) {
-  return fs
+/** For each of `needles` that is in any byte under `folder`, the needle and the file. */
+export function bytesFound(folder, needles) {
+  const files = fs
     .readdirSync(folder, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => path.join(entry.parentPath, entry.name))
-    .filter((file) => fs.readFileSync(file).includes(text));
+    .filter((entry) => entry.isFile());
+  return files.flatMap(({ parentPath, name }) => {
+    const file = path.join(parentPath, name);
+    const bytes = fs.readFileSync(file);
+    return needles
+      .filter((needle) => bytes.includes(needle))
+      .map((needle) => `${needle} in ${path.relative(folder, file)}`);
+  });
 }

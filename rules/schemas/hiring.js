@@ -5,7 +5,7 @@ import { MENU_TYPES } from '../lists.js';
 import { END_REASONS, statusesOf } from '../moves.js';
 import { person } from './account.js';
 import * as field from './fields.js';
-import { job, unitProblem, unusedJobFields } from './job.js';
+import { endTimeOf, hoursProblems, job, scheduleFields, unitProblem, unusedJobFields } from './job.js';
 import { proCard } from './profile.js';
 
 const text = z.string().nullable();
@@ -42,6 +42,7 @@ export const offerFields = z.object({
   proId: field.id,
   category: field.category,
   startDate: field.date,
+  ...scheduleFields,
   guestCount: field.typedCount,
   menuType: field.optional(field.oneOf(MENU_TYPES)),
   rate: field.optional(field.amount),
@@ -51,12 +52,19 @@ export const offerFields = z.object({
 
 export const offerInput = field.dropping(
   unusedJobFields,
-  offerFields.check(
-    field.across((offer) => ({
-      guestCount: guestProblem(offer.category, offer.guestCount),
-      rate: unitProblem(offer.category, offer.rate, offer.rateUnit),
+  offerFields
+    .check(
+      field.across((offer) => ({
+        guestCount: guestProblem(offer.category, offer.guestCount),
+        rate: unitProblem(offer.category, offer.rate, offer.rateUnit),
+        ...hoursProblems(offer),
+      })),
+    )
+    .transform((offer) => ({
+      ...offer,
+      weekdays: [...(offer.weekdays ?? [])].sort(),
+      endTime: endTimeOf(offer),
     })),
-  ),
 );
 
 const terms = {
@@ -67,6 +75,9 @@ const terms = {
   pro: person,
   category: z.enum(CATEGORY_IDS),
   startDate: z.string(),
+  weekdays: z.array(z.int()).describe('Empty unless the work recurs'),
+  startTime: text,
+  endTime: text,
   guestCount: z.int().nullable(),
   rate: z.int().nullable(),
   rateUnit: text,

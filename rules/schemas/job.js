@@ -31,6 +31,21 @@ export function unusedJobFields(input) {
   return [...foreignTo([category], 'jobDetails'), ...(isEvent(category) ? [] : ['guestCount'])];
 }
 
+/** The days and hours of a job or an offer. */
+export const scheduleFields = {
+  weekdays: field.optional(field.setOf(field.weekday)),
+  startTime: field.optional(field.time),
+  endTime: field.optional(field.time),
+};
+
+export const hoursProblems = ({ startTime, endTime }) => ({
+  startTime: endTime && !startTime && { code: 'required' },
+  endTime: endTime && endTime === startTime && { code: 'empty_slot' },
+});
+
+export const endTimeOf = ({ startTime, endTime }) =>
+  startTime ? (endTime ?? defaultEndTime(startTime)) : null;
+
 export const jobFields = z.object({
   category: field.category,
   title: field.text(LIMITS.title, { noPhone: true }),
@@ -39,9 +54,7 @@ export const jobFields = z.object({
   locality: field.text(LIMITS.locality, { noPhone: true }),
   startDate: field.date,
   recurring: field.flag.optional(),
-  weekdays: field.optional(field.setOf(field.weekday)),
-  startTime: field.optional(field.time),
-  endTime: field.optional(field.time),
+  ...scheduleFields,
   guestCount: field.typedCount,
   menuType: field.optional(field.oneOf(lists.MENU_TYPES)),
   cuisines: field.optional(field.setOf(field.oneOf(lists.CUISINES), LIMITS.cuisines)),
@@ -65,7 +78,7 @@ function withDefaults(job) {
     ...Object.fromEntries(Object.entries(job).filter(([, value]) => value !== undefined)),
     recurring: job.recurring ?? false,
     weekdays: job.recurring ? weekdays : [],
-    endTime: job.startTime ? (job.endTime ?? defaultEndTime(job.startTime)) : null,
+    endTime: endTimeOf(job),
     cuisines: job.cuisines ?? [],
     meals: job.meals ?? [],
     budgetUnit: unitOf(job.category, job.budget, job.budgetUnit),
@@ -81,8 +94,7 @@ export const jobInput = field.dropping(
       field.across((job) => ({
         guestCount: guestProblem(job.category, job.guestCount),
         budget: unitProblem(job.category, job.budget, job.budgetUnit),
-        startTime: job.endTime && !job.startTime && { code: 'required' },
-        endTime: job.endTime && job.endTime === job.startTime && { code: 'empty_slot' },
+        ...hoursProblems(job),
       })),
     )
     .transform(withDefaults),
@@ -142,6 +154,7 @@ export const job = z.object({
 
   applicantCount: z.int().optional().describe('For the owner: open applications'),
   hireCount: z.int().optional().describe('For the owner: hires that were not cancelled'),
+  invitedIds: z.array(z.string()).optional().describe('For the owner: those who were asked to apply'),
 
   distanceKm: z.number().optional().describe('For a professional, as are the fields below'),
   overlapShare: z.number().optional().describe("The share of the job's time that their schedule covers"),

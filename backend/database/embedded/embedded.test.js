@@ -6,10 +6,11 @@ import { syncBuiltinESMExports } from 'node:module';
 import path from 'node:path';
 import { test } from 'node:test';
 import { copyEmptyDatabase } from '../../test/empty-database.js';
-import { filesContaining, tempFolder } from '../../test/temp-folder.js';
+import { bytesFound, tempFolder } from '../../test/temp-folder.js';
 import { ENGINE_VERSION, openEngine } from './engine.js';
 import { openEmbedded } from './index.js';
 import { lockFolder } from './lock.js';
+import { tidy } from './upkeep.js';
 
 async function emptyDatabase() {
   const dir = path.join(tempFolder(), 'database');
@@ -73,18 +74,25 @@ test('a dropped connection leaves no open transaction to the next one', async (t
   assert.deepEqual((await pool.query("SELECT to_regclass('half_made') AS found")).rows, [{ found: null }]);
 });
 
-test('scrubbing leaves deleted text in no file', async (t) => {
+test('scrubbing leaves deleted text in no file, even of a table that is now empty', async (t) => {
   const dir = await emptyDatabase();
   const { pool, scrub } = await open(t, dir);
-  await pool.query('CREATE TABLE people (name text); CREATE INDEX ON people (name)');
-  await pool.query(
-    "INSERT INTO people SELECT unnest(ARRAY['Forgetmenot', 'Stays']) FROM generate_series(1, 50)",
-  );
-  await pool.query('ANALYZE');
-  await pool.query("DELETE FROM people WHERE name <> 'Stays'");
-  assert.notDeepEqual(filesContaining(dir, 'Forgetmenot'), []);
+  await pool.query(`
+    CREATE TABLE people AS SELECT unnest(ARRAY['Forgetmenot', 'Stays']) AS name FROM generate_series(1, 50);
+    CREATE INDEX ON people (name);
+    CREATE TABLE emptied AS TABLE people;
+    ANALYZE people, emptied`);
+  await pool.query("DELETE FROM people WHERE name <> 'Stays'; DELETE FROM emptied");
+  assert.notDeepEqual(bytesFound(dir, ['Forgetmenot']), []);
   await scrub();
-  assert.deepEqual(filesContaining(dir, 'Forgetmenot'), []);
+  assert.deepEqual(bytesFound(dir, ['Forgetmenot']), []);
+});
+
+test('upkeep gives the planner its statistics', async (t) => {
+  const { pool } = await open(t, await emptyDatabase());
+  await pool.query('CREATE TABLE numbers AS SELECT generate_series(1, 50) AS number');
+  await tidy(pool);
+  assert.equal((await pool.query("SELECT FROM pg_stats WHERE tablename = 'numbers'")).rowCount, 1);
 });
 
 test("another version's folder is refused, with the way forward", async () => {

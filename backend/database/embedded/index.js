@@ -3,24 +3,9 @@ import { Worker } from 'node:worker_threads';
 import pg from 'pg';
 import { workerSockets } from './socket.js';
 import { lockFolder } from './lock.js';
+import { scrub, tidy } from './upkeep.js';
 
 const UPKEEP_EVERY_MS = 10 * 60 * 1000;
-const UPKEEP = ['VACUUM ANALYZE', 'CHECKPOINT'];
-
-// Deleted values linger in table files, then in the planner's statistics, then in the write-ahead log.
-// The last VACUUM rebuilds the visibility maps that index-only scans need.
-async function scrubSteps(pool) {
-  const { rows } = await pool.query(
-    "SELECT format('VACUUM FULL %I.%I', schemaname, tablename) AS step FROM pg_tables WHERE schemaname = current_schema()",
-  );
-  const rest = ['ANALYZE', 'VACUUM FULL pg_statistic', 'SELECT pg_switch_wal()'];
-  return [
-    ...rows.map(({ step }) => step),
-    'CHECKPOINT',
-    ...rest.flatMap((step) => [step, 'CHECKPOINT']),
-    'VACUUM',
-  ];
-}
 
 /** PostgreSQL in a worker thread, on the folder `dir`, behind an ordinary pool of one connection. */
 export async function openEmbedded({ dir, log }) {
@@ -51,18 +36,13 @@ export async function openEmbedded({ dir, log }) {
     ssl: false,
   });
 
-  // Each step takes the connection anew, so that requests are served in between.
-  async function runSteps(steps) {
-    for (const step of steps) await pool.query(step);
-  }
-
   const upkeep = setInterval(() => {
-    runSteps(UPKEEP).catch((err) => log.error({ err }, 'Database upkeep failed'));
+    tidy(pool).catch((err) => log.error({ err }, 'Database upkeep failed'));
   }, UPKEEP_EVERY_MS).unref();
 
   return {
     pool,
-    scrub: async () => runSteps(await scrubSteps(pool)),
+    scrub: () => scrub(pool),
     async close() {
       clearInterval(upkeep);
       if (!pool.ending) await pool.end();

@@ -61,7 +61,8 @@ create table applications (
   unique (job_id, pro_id),
   constraint quote_has_unit check ((quoted_rate is null) = (quoted_unit is null)),
   constraint ended_with_reason check ((status in ('declined', 'withdrawn')) = (end_reason is not null))
-);
+-- A job's applications all end at once. With room on their pages, that touches no index.
+) with (fillfactor = 50);
 create index on applications (pro_id, seq);
 
 create table invitations (
@@ -81,6 +82,9 @@ create table offers (
   status text not null default 'open' check (status in ('open', 'accepted', 'declined', 'withdrawn')),
   category category not null,
   start_date date not null,
+  weekdays smallint[] not null default '{}' check (weekdays <@ '{0,1,2,3,4,5,6}'),
+  start_time clock_time,
+  end_time clock_time,
   guest_count smallint,
   menu_type menu_type,
   rate rupees,
@@ -105,6 +109,9 @@ create table hires (
   status text not null default 'active' check (status in ('active', 'completed', 'cancelled')),
   category category not null,
   start_date date not null,
+  weekdays smallint[] not null default '{}' check (weekdays <@ '{0,1,2,3,4,5,6}'),
+  start_time clock_time,
+  end_time clock_time,
   guest_count smallint,
   rate rupees,
   rate_unit rate_unit,

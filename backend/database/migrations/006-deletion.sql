@@ -10,3 +10,13 @@ create table erasures (
 create index on erasures (due_at) where files_removed_at is null or scrubbed_at is null;
 
 create index on users (deletion_requested_at) where deletion_requested_at is not null;
+
+-- Work that a committed change still owes to `people`: see database/backlog.js. A row lasts for moments,
+-- so `items` is JSON that is neither checked nor compressed.
+create table backlog (
+  seq bigserial primary key,
+  kind text not null,
+  people uuid[] not null,
+  items text not null
+);
+alter table backlog alter people set storage external, alter items set storage external;

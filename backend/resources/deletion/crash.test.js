@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { after, test } from 'node:test';
 import { readConfig } from '../../config.js';
 import { createFiles } from '../../services/files.js';
-import { bytesFound, photo, storedFiles } from '../../test/leaving.js';
+import { photo, purgeInProcess, storedFiles } from '../../test/leaving.js';
 import { apiClient, peopleOn } from '../../test/remote-people.js';
-import { cleanEnv, entryFile, eventually, startServer } from '../../test/server-process.js';
+import { eventually, startServer } from '../../test/server-process.js';
 import { emptyStorage } from '../../test/storage.js';
+import { bytesFound } from '../../test/temp-folder.js';
 
 const storage = await emptyStorage();
 const server = await startServer({ env: storage });
@@ -24,15 +23,13 @@ for (const step of ['before the commit', 'among the files', 'before the scrub'])
     await pro.post('/me/deletion');
     await server.stop();
 
-    const env = { ...cleanEnv(), ...storage };
-    const purge = spawn(process.execPath, [entryFile('test/killed-purge'), step], { env, stdio: 'ignore' });
-    assert.deepEqual(await once(purge, 'exit'), [null, 'SIGKILL']);
+    assert.deepEqual(await purgeInProcess(storage, step), [null, 'SIGKILL']);
 
     await server.start();
     const health = () => apiClient(server.url).get('/health');
     await eventually(async () => (await health()).overduePurges === 0, 'the purge');
     assert.deepEqual(await storedFiles(files), []);
-    assert.deepEqual(await bytesFound(storage.DATA_DIR, ['Zarqwen', pro.phone]), []);
+    assert.deepEqual(bytesFound(storage.DATA_DIR, ['Zarqwen', pro.phone]), []);
     assert.equal((await hirer.get('/hires')).items[0].pro.name, 'Former user');
     assert.notEqual((await make.signIn(pro.contact)).id, pro.id);
   });

@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import { istDate } from '@cook/rules';
 import { throttle } from '../../refusal.js';
 import { fileKey } from '../media/storage.js';
+import { noticeBacklog } from '../notifications/notifications.js';
 import { FILES, TABLES } from './fates.js';
 
 const EXPORTS = { max: 20, seconds: 3600 };
@@ -12,6 +13,7 @@ const without = (row, columns) =>
   Object.fromEntries(Object.entries(row).filter(([column]) => !columns.includes(column)));
 
 async function readTables(ctx) {
+  await noticeBacklog.clear(ctx, ctx.user.id);
   const tables = {};
   for (const [name, table] of Object.entries(TABLES)) {
     if (table.notExported) continue;

@@ -95,7 +95,8 @@ export const TABLES = {
     // The other side keeps the category, dates and status. Either side's reason for ending it may name the user.
     purge: (me) => [
       sql`delete from hires where (hirer_id = ${me} and pro_id is null) or (pro_id = ${me} and hirer_id is null)`,
-      sql`update hires set guest_count = null, rate = null, rate_unit = null, end_reason = null
+      sql`update hires set guest_count = null, rate = null, rate_unit = null, end_reason = null,
+                           weekdays = '{}', start_time = null, end_time = null
           where ${me} in (hirer_id, pro_id)`,
     ],
     // The other side's reason is their own words, and may hold their number.
@@ -175,6 +176,8 @@ export const TABLES = {
       sql`select action, reason, created_at from moderation_log where user_id = ${me} order by seq`,
   },
 
+  // A purge starts by doing all the work that waits here.
+  backlog: { links: { people: BY_PURGE }, notExported: 'Work under way, whose result is exported' },
   erasures: { links: {}, notExported: 'Dates only' },
   sms_counts: { links: {}, notExported: 'A number for each day' },
 };

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { bytesFound, storedFiles } from '../../test/leaving.js';
+import { storedFiles } from '../../test/leaving.js';
 import { KEPT_REVIEW, liveMarkedLives, MARKER } from '../../test/marked-lives.js';
+import { bytesFound } from '../../test/temp-folder.js';
 import { startWorld } from '../../test/world.js';
 import { contactKey } from '../auth/codes.js';
 import { TABLES } from './fates.js';
@@ -53,9 +54,9 @@ function idsOfTheirThings() {
 test('the two have left their mark in every table that can hold one', async () => {
   const theirs = mentioning([...needles, ...idsOfTheirThings()]);
   const untouched = Object.keys(TABLES).filter((table) => !before[table].some(theirs));
-  assert.deepEqual(untouched.sort(), ['calls', 'erasures', 'file_removals', 'sms_counts']);
+  assert.deepEqual(untouched.sort(), ['backlog', 'calls', 'erasures', 'file_removals', 'sms_counts']);
   // With a database server and an object store, the data folder holds none of it to begin with.
-  assert.equal((await bytesFound(ctx.config.dataDir, [MARKER])).length > 0, !ctx.config.databaseUrl);
+  assert.equal(bytesFound(ctx.config.dataDir, [MARKER]).length > 0, !ctx.config.databaseUrl);
 });
 
 test("each can download all that they wrote, with their pictures, and nobody else's contact details", async () => {
@@ -86,7 +87,7 @@ test("each can download all that they wrote, with their pictures, and nobody els
 test('from the request on, nothing that the others can read names them', async () => {
   for (const person of gone) await person.post('/me/deletion');
   await world.settled();
-  assert.deepEqual(await bytesFound(ctx.config.dataDir, [`${leavers.pro.name} on an ID`]), []);
+  assert.deepEqual(bytesFound(ctx.config.dataDir, [`${leavers.pro.name} on an ID`]), []);
   const reads = [
     [others.hirer, ['/suggestions', '/favourites', '/offers', '/hires', '/jobs/mine', '/notifications']],
     [others.pro, ['/jobs/board', '/jobs/invited', '/applications', '/offers', '/hires', '/notifications']],
@@ -115,7 +116,7 @@ test('after the purge, no table, byte on disk or log line holds anything of them
   assert.deepEqual(Object.values(after).flat().filter(mentioning(needles)), []);
   assert.deepEqual(world.logged.filter(mentioning(needles)), []);
   const binaryIds = goneIds.map((id) => Buffer.from(id.replaceAll('-', ''), 'hex'));
-  assert.deepEqual(await bytesFound(ctx.config.dataDir, [...needles, ...binaryIds]), []);
+  assert.deepEqual(bytesFound(ctx.config.dataDir, [...needles, ...binaryIds]), []);
 
   const mediaIds = after.media.map((row) => JSON.parse(row).id);
   const fileIds = new Set((await storedFiles(ctx.files)).map((key) => key.slice(0, 36)));

@@ -5,19 +5,27 @@ import { countOf } from '../../database/paging.js';
 import { inTransaction } from '../../database/transaction.js';
 import { endSessions } from '../auth/sessions.js';
 import { removeDueFiles } from '../media/storage.js';
+import { noticeBacklog } from '../notifications/notifications.js';
 import { lockUsers } from '../people/people.js';
+import { ratingBacklog } from '../reviews/reviews.js';
 import { TABLES } from './fates.js';
 
 const OVERDUE_AFTER_MS = 3_600_000;
 // Any number will do, as long as nothing else locks on it.
 const PURGE_LOCK = 4_140_030;
 
+/** Finishes what a stopped server left. */
+export async function clearBacklogs(ctx) {
+  for (const backlog of [noticeBacklog, ratingBacklog]) await backlog.clear(ctx);
+}
+
 /**
  * Erases every row about a user who has asked for deletion, unless `shouldErase(user)`, asked under the
  * user's lock, says no. The files are queued for removal by the same commit.
  */
-export const eraseRows = (outer, userId, shouldErase = () => true) =>
-  inTransaction(outer, async (ctx) => {
+export async function eraseRows(outer, userId, shouldErase = () => true) {
+  await clearBacklogs(outer);
+  await inTransaction(outer, async (ctx) => {
     // One purge at a time: the two sides of a hire, purged at once, would each leave it for the other.
     await sql`select pg_advisory_xact_lock(${PURGE_LOCK})`.execute(ctx.db);
     const user = (await lockUsers(ctx, [userId])).get(userId);
@@ -36,6 +44,7 @@ export const eraseRows = (outer, userId, shouldErase = () => true) =>
     await ctx.db.insertInto('erasures').values({ dueAt, rowsErasedAt: now }).execute();
     await ctx.deletionLog.record(userId, { state: 'erased', removeReviews, at: now });
   });
+}
 
 /** Does `step` once for all the erasures that lack it, and records it unless it gives false. */
 async function finishStep(ctx, column, step) {

@@ -134,7 +134,7 @@ test('an account whose purge fails stays whole, and does not hold up the others'
   );
 });
 
-test('two servers purging at once erase each account once, and leave no hire with nobody on it', async () => {
+test('two purges at once erase each account once, and leave no hire with nobody on it', async () => {
   for (let pairs = 0; pairs < 4; pairs++) {
     const { make, hirer, pro } = await pair();
     await reviewedHire(make, hirer, pro, { stars: 3, text: 'Fine' });
@@ -168,7 +168,12 @@ test("a hirer's reviews outlast the purge, still counted, and tied to nothing", 
 
 test('a hirer keeps a bare record of a hire: category, dates, status and the stars they gave', async () => {
   const { make, hirer, pro } = await pair();
-  const hire = await make.hire(hirer, pro, { category: 'house_cook', budget: 9000 });
+  const hire = await make.hire(hirer, pro, {
+    category: 'house_cook',
+    budget: 9000,
+    recurring: true,
+    startTime: '07:00',
+  });
   await hirer.post(`/hires/${hire.id}/complete`);
   await hirer.post(`/hires/${hire.id}/review`, { stars: 4, text: 'Sunita cooks well' });
   await eraseNow(make, pro);
@@ -179,6 +184,7 @@ test('a hirer keeps a bare record of a hire: category, dates, status and the sta
     ['house_cook', hire.startDate, 'completed', 4],
   );
   assert.deepEqual([kept.proId, kept.rate, kept.review.text, kept.canReview], [null, null, null, false]);
+  assert.deepEqual([kept.weekdays, kept.startTime, kept.endTime], [[], null, null]);
 });
 
 test('a suspended account restores to suspended, cannot be erased early, and is purged on its date', async () => {

@@ -7,11 +7,10 @@ import { endSessions } from '../auth/sessions.js';
 import { announceThreads } from '../chat/conversations.js';
 import { endHires } from '../hires/hires.js';
 import { endJobs } from '../jobs/status.js';
-import { deleteMedia } from '../media/storage.js';
-import { notify } from '../notifications/notifications.js';
+import { noticeBacklog, notify } from '../notifications/notifications.js';
 import { endOffers } from '../offers/offers.js';
 import { blockedWith, lockUsers } from '../people/people.js';
-import { recountRatings } from '../reviews/reviews.js';
+import { removeReviewsBy } from '../reviews/reviews.js';
 import { refreshListing } from '../search/listings.js';
 import { withdrawPendingId } from '../verification/verification.js';
 
@@ -67,36 +66,14 @@ async function tellChatPartners(ctx, userId) {
   );
 }
 
-/** No moderator will look at it now, and an ID is too sensitive to wait for the purge. */
-async function withdrawWaitingId(ctx, userId) {
-  await withdrawPendingId(ctx, userId);
-  // A file may also have been uploaded and never submitted.
-  const { rows } = await sql`select id from media where owner_id = ${userId} and kind = 'id_doc'`.execute(
-    ctx.db,
-  );
-  if (rows.length)
-    await deleteMedia(
-      ctx,
-      rows.map(({ id }) => id),
-    );
-}
-
 async function hide(ctx, user, at) {
   await setRequestTime(ctx, user.id, at);
   await refreshListing(ctx, user.id);
   if (user.role) await endDealings(ctx, user);
-  await withdrawWaitingId(ctx, user.id);
+  // An ID is too sensitive to wait for the purge.
+  await withdrawPendingId(ctx, user.id);
   await announceThreads(ctx, user.id);
   await tellChatPartners(ctx, user.id);
-}
-
-async function removeReviewsBy(ctx, userId) {
-  const written = (query) => query.where('hirerId', '=', userId);
-  const reviewed = await written(ctx.db.selectFrom('reviews').select('proId').distinct()).execute();
-  const proIds = reviewed.map(({ proId }) => proId).filter(Boolean);
-  await lockUsers(ctx, proIds);
-  await written(ctx.db.deleteFrom('reviews')).execute();
-  await recountRatings(ctx, proIds);
 }
 
 /** A repeated POST is answered from these, and an earlier answer may hold the user's name or number. */
@@ -131,6 +108,7 @@ export const restoreAccount = (outer, userId) =>
     await lockUsers(ctx, [userId]);
     await setRequestTime(ctx, userId, null);
     await refreshListing(ctx, userId);
+    await noticeBacklog.clear(ctx);
     await ctx.db
       .deleteFrom('notifications')
       .where((eb) => eb.and({ actorId: userId, type: 'person.left' }))

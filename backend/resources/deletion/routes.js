@@ -13,7 +13,7 @@ import { withCode } from '../auth/codes.js';
 import { startSession } from '../auth/sessions.js';
 import { lockUsers } from '../people/people.js';
 import { sendExport } from './export.js';
-import { purgeAccount, purgeDueAccounts } from './purge.js';
+import { clearBacklogs, purgeAccount, purgeDueAccounts } from './purge.js';
 import { previewDeletion, requestDeletion, restoreAccount } from './request.js';
 
 function requireRequested(user) {
@@ -116,7 +116,10 @@ export const routes = [
   },
 ];
 
-export const tasks = [{ name: 'purge-accounts', cron: '*/5 * * * *', run: purgeDueAccounts }];
+export const tasks = [
+  { name: 'purge-accounts', cron: '*/5 * * * *', run: purgeDueAccounts },
+  { name: 'clear-backlogs', cron: '*/5 * * * *', run: clearBacklogs },
+];
 
 /** The address that app stores are given. The web build has the page. */
 async function deletionPage(app) {

@@ -1,18 +1,28 @@
 import { statusAfterCancel } from '@cook/rules';
 import { sql } from 'kysely';
 import { lockDealing, nextStatus } from '../moves.js';
-import { notify } from '../notifications/notifications.js';
+import { notify, toOtherSide } from '../notifications/notifications.js';
 import { readHire } from './views.js';
 
-/** Records a hire on the given terms, and gives its id. Both people must be locked. */
-export async function startHire(
-  ctx,
-  { hirerId, proId, category, startDate, guestCount, rate, rateUnit },
-  job,
-) {
+const TERMS = [
+  'hirerId',
+  'proId',
+  'category',
+  'startDate',
+  'weekdays',
+  'startTime',
+  'endTime',
+  'guestCount',
+  'rate',
+  'rateUnit',
+];
+
+/** Records a hire on the terms of a job or an offer, and gives its id. Both people must be locked. */
+export async function startHire(ctx, agreed, job) {
+  const terms = Object.fromEntries(TERMS.map((name) => [name, agreed[name]]));
   const { id } = await ctx.db
     .insertInto('hires')
-    .values({ hirerId, proId, category, startDate, guestCount, rate, rateUnit, ...job, createdAt: ctx.now() })
+    .values({ ...terms, ...job, createdAt: ctx.now() })
     .returning('id')
     .executeTakeFirst();
   return id;
@@ -25,8 +35,9 @@ export async function endHires(ctx, which, { status, by, reason = null }) {
     .set({ status, endedBy: by, endReason: reason, completedAt: status === 'completed' ? ctx.now() : null })
     .where('status', '=', 'active')
     .where(which)
-    .returningAll()
+    .returning(['id', 'jobId', 'hirerId', 'proId'])
     .execute();
+  if (!ended.length) return;
   if (status === 'cancelled') {
     // The professional may then apply again, should the job be reopened.
     await sql`
@@ -36,12 +47,11 @@ export async function endHires(ctx, which, { status, by, reason = null }) {
   }
   await notify(
     ctx,
-    ended.map(({ id, jobId, hirerId, proId }) => ({
-      userId: by === 'hirer' ? proId : hirerId,
-      actorId: by === 'hirer' ? hirerId : proId,
+    ended.map((hire) => ({
       type: `hire.${status}`,
-      jobId,
-      hireId: id,
+      jobId: hire.jobId,
+      hireId: hire.id,
+      ...toOtherSide(hire, by),
     })),
   );
 }

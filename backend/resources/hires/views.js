@@ -2,10 +2,8 @@ import { sharesPhone } from '@cook/rules';
 import { sql } from 'kysely';
 import { newestFirst } from '../../database/paging.js';
 import { notFound } from '../../refusal.js';
-import { ownSide } from '../moves.js';
+import { otherRole, otherSide, ownSide } from '../moves.js';
 import { personAt, presentPerson } from '../people/people.js';
-
-const otherRole = (ctx) => (ctx.user.role === 'hirer' ? 'pro' : 'hirer');
 
 const selectOwnHires = (ctx) =>
   ctx.db
@@ -14,7 +12,7 @@ const selectOwnHires = (ctx) =>
     .select([
       personAt('hires.hirerId').as('hirer'),
       personAt('hires.proId').as('pro'),
-      sql`(select phone from users where id = ${sql.ref(`hires.${otherRole(ctx)}Id`)})`.as('otherPhone'),
+      sql`(select phone from users where id = ${sql.ref(`hires.${otherSide(ctx)}`)})`.as('otherPhone'),
       sql`(select json_build_object('title', title, 'status', status, 'recurring', recurring, 'locality', locality)
            from jobs where id = job_id and deleted_at is null)`.as('job'),
       sql`(select json_build_object('id', id, 'stars', stars, 'text', text, 'createdAt', created_at)

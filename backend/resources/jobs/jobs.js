@@ -1,13 +1,13 @@
-import { field, istDate, jobInputAt, LIMITS } from '@cook/rules';
+import { field, istDate, jobInputAt, LIMITS, startDateProblem } from '@cook/rules';
 import { countOf } from '../../database/paging.js';
 import { afterCommit } from '../../database/transaction.js';
-import { conflict, notFound, parse, throttle } from '../../refusal.js';
+import { conflict, invalid, notFound, parse, throttle } from '../../refusal.js';
 import { endUnfit, unfitAfterJobChange } from '../applications/unfit.js';
-import { nextStatus } from '../moves.js';
+import { nextStatus, requireMove } from '../moves.js';
 import { lockCaller } from '../people/people.js';
 import { refreshJobPoints } from '../search/job-points.js';
 import { announceJob } from './announce.js';
-import { endJobs, touchJob } from './status.js';
+import { endJobs, removeJob, touchJob } from './status.js';
 import { readOwnJob } from './views.js';
 
 // Each new job reaches other people's phones, so posting and deleting in a loop has to stop somewhere.
@@ -32,8 +32,14 @@ async function requireRoom(ctx) {
   if ((await countOf(open)) >= LIMITS.openJobs) throw conflict('too_many_jobs', { max: LIMITS.openJobs });
 }
 
-export async function postJob(ctx, input) {
-  const fields = parse(jobInputAt(ctx.now()), input);
+/** The one check of a new job or offer that needs the clock. */
+export function requireStartDate(ctx, { startDate }) {
+  const problem = startDateProblem(startDate, ctx.now());
+  if (problem) throw invalid({ startDate: problem });
+}
+
+export async function postJob(ctx, fields) {
+  requireStartDate(ctx, fields);
   await lockCaller(ctx);
   await requireRoom(ctx);
   await throttle(ctx, 'posts', ctx.user.id, POSTS);
@@ -50,7 +56,7 @@ export async function postJob(ctx, input) {
 /** The stored job with `changes` laid over it, checked as a whole. */
 async function editedJob(ctx, id, changes) {
   const stored = await findOwnJob(ctx, id);
-  if (stored.status !== 'open') throw conflict('job_not_open');
+  requireMove(ctx, 'job', 'edit', stored, 'job_not_open');
   const differs = (name, schema) => name in changes && schema.safeParse(changes[name]).data !== stored[name];
   const merged = {
     ...stored,
@@ -96,8 +102,7 @@ export async function moveJob(ctx, id, move) {
 
 export async function deleteJob(ctx, id) {
   await lockCaller(ctx);
-  await findOwnJob(ctx, id);
+  requireMove(ctx, 'job', 'delete', await findOwnJob(ctx, id));
   if (await countOf(hiresOf(ctx, id).where('status', '=', 'active'))) throw conflict('job_has_hire');
-  await endJobs(ctx, ctx.user.id, [id]);
-  await touchJob(ctx, id, { deletedAt: ctx.now(), description: null });
+  await removeJob(ctx, ctx.user.id, id);
 }

@@ -109,6 +109,7 @@ test('an invitation tells the professional once, and waits until they apply', as
   const { hirer, pro, url, job } = await posted();
   for (let twice = 0; twice < 2; twice++) await hirer.post(`${url}/invitations`, { proId: pro.id });
   assert.deepEqual(await types(pro), ['invitation.new', 'job.nearby']);
+  assert.deepEqual((await hirer.get(url)).invitedIds, [pro.id]);
   assert.deepEqual(
     (await pro.get('/jobs/invited')).items.map(({ id, invited }) => [id, invited]),
     [[job.id, true]],

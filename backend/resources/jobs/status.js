@@ -19,3 +19,9 @@ export async function endJobs(ctx, hirerId, ids, { status = 'closed', reason = '
   await endApplications(ctx, chosen('jobId'), { by: 'hirer', reason });
   await refreshJobPoints(ctx, hirerId);
 }
+
+/** Deletes a locked hirer's job. Its row stays, so that those who applied still see their outcome. */
+export async function removeJob(ctx, hirerId, id) {
+  await endJobs(ctx, hirerId, [id]);
+  await touchJob(ctx, id, { deletedAt: ctx.now(), description: null });
+}

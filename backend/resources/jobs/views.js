@@ -23,6 +23,7 @@ const selectOwnJobs = (ctx) =>
       sql`(select count(*) from applications where job_id = jobs.id and status = any(${OPEN_APPLICATION})
            and ${reachableBy(ctx.user.id, 'applications.proId')})`.as('applicantCount'),
       sql`(select count(*) from hires where job_id = jobs.id and status <> 'cancelled')`.as('hireCount'),
+      sql`array(select pro_id from invitations where job_id = jobs.id order by seq)`.as('invitedIds'),
     ])
     .where('hirerId', '=', ctx.user.id)
     .where('deletedAt', 'is', null);

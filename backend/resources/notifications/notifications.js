@@ -1,5 +1,6 @@
 import { notification } from '@cook/rules';
 import { sql } from 'kysely';
+import { createBacklog } from '../../database/backlog.js';
 import { countOf, newestFirst } from '../../database/paging.js';
 import { afterCommit } from '../../database/transaction.js';
 import { publish } from '../../services/realtime.js';
@@ -30,12 +31,8 @@ async function announce(ctx, ids) {
     await publish(ctx, row.userId, 'notification.new', notification.parse(present(row)));
 }
 
-/**
- * Tells people of something, as `{ userId, type, actorId?, jobId?, ...payload }` each: a stored row now, and a
- * socket event after the commit. The payload takes ids and codes only, never a name or anyone's words.
- */
-export async function notify(ctx, ...notices) {
-  const rows = notices.flat().map(({ userId, type, actorId, jobId, ...payload }) => ({
+async function store(ctx, notices) {
+  const rows = notices.map(({ userId, type, actorId, jobId, ...payload }) => ({
     user_id: userId,
     type,
     actor_id: actorId,
@@ -43,20 +40,32 @@ export async function notify(ctx, ...notices) {
     // `by` outlives the actor's account, and then reads as "Former user".
     payload: actorId ? { ...payload, by: 'person' } : payload,
   }));
-  if (!rows.length) return;
   const added = await sql`
     insert into notifications (user_id, type, actor_id, job_id, payload, created_at)
     select user_id, type, actor_id, job_id, payload, ${ctx.now()}
     from jsonb_populate_recordset(null::notifications, ${JSON.stringify(rows)}) notice
-    where exists (select from users where id = notice.user_id and status <> 'deleted')
+    where (select status from users where id = notice.user_id) <> 'deleted'
     returning id`.execute(ctx.db);
-  afterCommit(ctx, (committed) =>
-    announce(
-      committed,
-      added.rows.map(({ id }) => id),
-    ),
-  );
+  const ids = added.rows.map(({ id }) => id);
+  afterCommit(ctx, (committed) => announce(committed, ids));
 }
+
+/** Whatever reads someone's notifications clears their part of this first, so nobody can tell that it is there. */
+export const noticeBacklog = createBacklog('notifications', {
+  slice: 250,
+  personOf: (notice) => notice.userId,
+  work: store,
+});
+
+/**
+ * Tells people of something, as `{ userId, type, actorId?, jobId?, ...payload }` each: a stored row, and a
+ * socket event after the commit. The payload takes ids and codes only, never a name or anyone's words.
+ */
+export const notify = (ctx, notices) => noticeBacklog.add(ctx, [notices].flat());
+
+/** A notice's `userId` and `actorId`, when `by` (a role) has done something to a hirer and professional's dealing. */
+export const toOtherSide = ({ hirerId, proId }, by) =>
+  by === 'hirer' ? { userId: proId, actorId: hirerId } : { userId: hirerId, actorId: proId };
 
 const fromPerson = (userId, type, actorId) => (eb) => eb.and({ userId, type, actorId });
 
@@ -82,6 +91,7 @@ export const markReadFrom = (ctx, type, actorId) =>
     .execute();
 
 export async function listNotifications(ctx, page) {
+  await noticeBacklog.clear(ctx, ctx.user.id);
   const mine = (query) => query.where('userId', '=', ctx.user.id);
   return {
     ...(await newestFirst(mine(selectNotifications(ctx)), 'seq', page, present)),

@@ -1,15 +1,16 @@
 // A hire with no job starts as an offer. Otherwise anyone could unlock a phone number or leave a review.
-import { istDate, LIMITS, startDateProblem, unitOf } from '@cook/rules';
+import { istDate, LIMITS, unitOf } from '@cook/rules';
 import { sql } from 'kysely';
 import { countOf, newestFirst } from '../../database/paging.js';
 import { inTransaction } from '../../database/transaction.js';
-import { conflict, invalid, notFound, throttle } from '../../refusal.js';
+import { conflict, notFound, throttle } from '../../refusal.js';
 import { startHire } from '../hires/hires.js';
 import { readHire } from '../hires/views.js';
 import { requireFit } from '../jobs/invitations.js';
+import { requireStartDate } from '../jobs/jobs.js';
 import { requireOwnProfile } from '../jobs/views.js';
-import { lockDealing, nextStatus, ownSide } from '../moves.js';
-import { notify } from '../notifications/notifications.js';
+import { lockDealing, nextStatus, otherSide, ownSide } from '../moves.js';
+import { notify, toOtherSide } from '../notifications/notifications.js';
 import { lockPair, personAt, presentPerson, reachableBy } from '../people/people.js';
 import { requireVisiblePro } from '../profiles/pros.js';
 
@@ -21,7 +22,7 @@ const selectOwnOffers = (ctx) =>
     .selectAll()
     .select([personAt('offers.hirerId').as('hirer'), personAt('offers.proId').as('pro')])
     .where(ownSide(ctx), '=', ctx.user.id)
-    .where(reachableBy(ctx.user.id, ctx.user.role === 'hirer' ? 'offers.proId' : 'offers.hirerId'));
+    .where(reachableBy(ctx.user.id, `offers.${otherSide(ctx)}`));
 
 const present = (offer) => ({ ...offer, hirer: presentPerson(offer.hirer), pro: presentPerson(offer.pro) });
 
@@ -39,18 +40,16 @@ export const listOffers = (ctx, { status, cursor }) =>
 const tell = (ctx, offers, by, extra) =>
   notify(
     ctx,
-    offers.map(({ id, hirerId, proId, status }) => ({
-      userId: by === 'hirer' ? proId : hirerId,
-      actorId: by === 'hirer' ? hirerId : proId,
-      type: status === 'open' ? 'offer.new' : `offer.${status}`,
-      offerId: id,
+    offers.map((offer) => ({
+      ...toOtherSide(offer, by),
+      type: offer.status === 'open' ? 'offer.new' : `offer.${offer.status}`,
+      offerId: offer.id,
       ...extra,
     })),
   );
 
 export async function makeOffer(ctx, input) {
-  const problem = startDateProblem(input.startDate, ctx.now());
-  if (problem) throw invalid({ startDate: problem });
+  requireStartDate(ctx, input);
   await lockPair(ctx, input.proId);
   requireFit(await requireVisiblePro(ctx, input.proId), input);
   const waiting = ctx.db.selectFrom('offers').where('hirerId', '=', ctx.user.id).where('status', '=', 'open');

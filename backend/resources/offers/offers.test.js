@@ -31,6 +31,18 @@ test('an offer unlocks nothing until the professional accepts it', async () => {
   await refused(pro.post(`${url}/accept`), 409);
 });
 
+test("an offer's days and hours carry over to the hire", async () => {
+  const make = world.patch();
+  const [hirer, pro] = [await make.hirer(), await make.pro()];
+  const terms = { proId: pro.id, category: 'house_cook', startDate: inDays(2), weekdays: [5, 1] };
+  const { problems } = await refused(hirer.post('/offers', { ...terms, endTime: '09:00' }), 422);
+  assert.equal(problems.startTime.code, 'required');
+
+  const offer = await hirer.post('/offers', { ...terms, startTime: '07:30' });
+  for (const { weekdays, startTime, endTime } of [offer, await pro.post(`/offers/${offer.id}/accept`)])
+    assert.deepEqual([weekdays, startTime, endTime], [[1, 5], '07:30', '09:30']);
+});
+
 test('a withdrawn or declined offer cannot be accepted', async () => {
   const [first, second] = [await offered(), await offered()];
   await first.hirer.post(`${first.url}/withdraw`);

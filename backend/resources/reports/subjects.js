@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { notFound } from '../../refusal.js';
 import { removeMessage } from '../chat/messages.js';
 import { includes } from '../chat/threads.js';
-import { endJobs, touchJob } from '../jobs/status.js';
+import { removeJob } from '../jobs/status.js';
 import { readJobAsPro } from '../jobs/views.js';
 import { deleteMedia } from '../media/storage.js';
 import { notify } from '../notifications/notifications.js';
@@ -43,8 +43,7 @@ const job = {
     select json_build_object('title', title, 'text', description)
     from jobs where id = subject_id and deleted_at is null`,
   async remove(ctx, { subjectId: jobId, targetUserId: hirerId }) {
-    await endJobs(ctx, hirerId, [jobId]);
-    await touchJob(ctx, jobId, { deletedAt: ctx.now(), description: null });
+    await removeJob(ctx, hirerId, jobId);
     await notify(ctx, { userId: hirerId, type: 'job.removed', jobId });
   },
 };

@@ -1,10 +1,11 @@
 import { canEditReview, REVIEW_EDIT_DAYS } from '@cook/rules';
 import { sql } from 'kysely';
+import { createBacklog } from '../../database/backlog.js';
 import { newestFirst } from '../../database/paging.js';
 import { conflict, notFound } from '../../refusal.js';
 import { lockHire } from '../hires/hires.js';
 import { notify } from '../notifications/notifications.js';
-import { personAt, presentPerson } from '../people/people.js';
+import { lockUsers, personAt, presentPerson } from '../people/people.js';
 import { requireVisiblePro } from '../profiles/pros.js';
 import { refreshRatings } from '../search/ratings.js';
 
@@ -25,12 +26,32 @@ export async function listReviews(ctx, proId, page) {
 }
 
 /** Recounts the ratings of these professionals, who must be locked, from their reviews. */
-export async function recountRatings(ctx, proIds) {
+async function recountRatings(ctx, proIds) {
   const { rows } = await sql`
     update profiles set (rating_stars, rating_count) =
       (select coalesce(sum(stars), 0), count(*) from reviews where pro_id = profiles.user_id)
     where user_id = any(${proIds}) returning user_id, rating_stars, rating_count`.execute(ctx.db);
   await refreshRatings(ctx, rows);
+}
+
+export const ratingBacklog = createBacklog('ratings', {
+  slice: 100,
+  personOf: (proId) => proId,
+  async work(ctx, proIds) {
+    await lockUsers(ctx, proIds);
+    await recountRatings(ctx, proIds);
+  },
+});
+
+/** Removes every review that a locked hirer wrote. */
+export async function removeReviewsBy(ctx, hirerId) {
+  const { rows } = await sql`
+    with removed as (delete from reviews where hirer_id = ${hirerId} returning pro_id)
+    select distinct pro_id from removed where pro_id is not null`.execute(ctx.db);
+  await ratingBacklog.add(
+    ctx,
+    rows.map(({ proId }) => proId),
+  );
 }
 
 /** A block or a suspension does not shield a professional from a review; only their deletion does. */

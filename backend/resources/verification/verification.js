@@ -67,7 +67,12 @@ async function withdrawId(ctx, userId, statuses) {
   await setVerification(ctx, userId, 'none');
 }
 
-export const withdrawPendingId = (ctx, userId) => withdrawId(ctx, userId, ['pending']);
+/** For when no moderator will look at it. A file that was uploaded and never submitted goes too. */
+export async function withdrawPendingId(ctx, userId) {
+  await withdrawId(ctx, userId, ['pending']);
+  const unsubmitted = await idFilesOf(ctx, userId);
+  if (unsubmitted.length) await deleteMedia(ctx, unsubmitted);
+}
 
 /** The badge vouches for a name. A new name needs a new check, even if the last one is still waiting. */
 export const dropBadge = (ctx, userId) => withdrawId(ctx, userId, ['pending', 'verified']);

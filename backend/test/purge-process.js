@@ -1,4 +1,4 @@
-// A program that makes every requested deletion 31 days old, starts the purge, and is killed at the step named.
+// A program that makes every requested deletion 31 days old, and purges. It is killed at the step named, if any.
 import { sql } from 'kysely';
 import { readConfig } from '../config.js';
 import { openContext } from '../context.js';
@@ -14,9 +14,8 @@ const KILLS = {
   'before the scrub': () => (ctx.database.scrub = die),
 };
 
-await sql`update users set deletion_requested_at = deletion_requested_at - interval '31 days'`.execute(
-  ctx.db,
-);
-KILLS[process.argv[2]]();
+await sql`update users set deletion_requested_at = deletion_requested_at - interval '31 days'
+          where deletion_requested_at > now() - interval '1 day'`.execute(ctx.db);
+KILLS[process.argv[2]]?.();
 await purgeDueAccounts(ctx);
 await ctx.close();
