@@ -1,5 +1,6 @@
 import { buildApp } from './app.js';
 import { backupTask } from './backup/backup.js';
+import { forRequests } from './database/connect.js';
 import { tasks } from './resources/index.js';
 import { startTimers } from './services/timers.js';
 
@@ -19,7 +20,7 @@ async function listen(app, { host, port }) {
 /** Serves the API and runs timed work until the process is told to stop. */
 export async function serve(ctx) {
   const { config, log } = ctx;
-  const app = await buildApp(ctx);
+  const app = await buildApp(forRequests(ctx));
   const timers = await startTimers(
     { pool: ctx.database.pool, log },
     [...tasks, backupTask].map((task) => ({ ...task, run: () => task.run(ctx) })),

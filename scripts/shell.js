@@ -11,7 +11,7 @@ export const inRoot = (...parts) => path.join(ROOT, ...parts);
 export const announce = (step) => console.log(`\n▸ ${step}`);
 
 /** Runs a program to its end on this terminal, and throws if it fails. */
-export async function run(program, args, { env, ...options } = {}) {
+async function run(program, args, { env, ...options } = {}) {
   const child = spawn(program, args, {
     cwd: ROOT,
     stdio: 'inherit',

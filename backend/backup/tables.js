@@ -45,9 +45,7 @@ async function dumpTable(client, folder, { name, columns }) {
 async function inTransaction(pool, mode, work) {
   const client = await pool.connect();
   try {
-    await client.query(
-      `BEGIN ${mode}; SET LOCAL statement_timeout = 0; SET LOCAL idle_in_transaction_session_timeout = 0`,
-    );
+    await client.query(`BEGIN ${mode}`);
     const result = await work(client);
     await client.query('COMMIT');
     client.release();

@@ -5,7 +5,8 @@ import path from 'node:path';
 import { AwsClient } from 'aws4fetch';
 import { findProgram, inRoot } from '../../scripts/shell.js';
 import { connectRedis } from '../services/redis.js';
-import { eventually, freePort } from './server-process.js';
+import { reservePort } from './ports.js';
+import { eventually } from './server-process.js';
 import { queryOnce } from './storage.js';
 import { tempFolder } from './temp-folder.js';
 
@@ -57,7 +58,7 @@ function unprivileged() {
 }
 
 export async function startPostgres() {
-  const [folder, port, user] = [tempFolder(), await freePort(), unprivileged()];
+  const [folder, port, user] = [tempFolder(), await reservePort(), unprivileged()];
   if (user.uid) fs.chownSync(folder, user.uid, user.gid);
   const options = { ...user, cwd: folder };
   const flags = ['--username=postgres', '--auth=trust', '--encoding=UTF8', '--locale=C.UTF-8', '--no-sync'];
@@ -74,7 +75,7 @@ export async function startPostgres() {
 }
 
 export async function startRedis() {
-  const port = await freePort();
+  const port = await reservePort();
   const url = `redis://127.0.0.1:${port}`;
   return engine({
     command: program('redis-server', 'valkey-server'),
@@ -113,8 +114,8 @@ export async function startObjectStore() {
     's3.port.iceberg': 0,
   };
   for (const part of ['master', 'volume', 'filer', 's3']) {
-    flags[`${part}.port`] = await freePort();
-    flags[`${part}.port.grpc`] = await freePort();
+    flags[`${part}.port`] = await reservePort();
+    flags[`${part}.port.grpc`] = await reservePort();
   }
 
   const url = `http://127.0.0.1:${flags['s3.port']}/cooks`;

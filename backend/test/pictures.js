@@ -1,3 +1,4 @@
+import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 
 /** A plain picture, still open to sharp's other steps. */
@@ -5,6 +6,15 @@ export const canvas = (width, height, background = 'olive') =>
   sharp({ create: { width, height, channels: 3, background }, limitInputPixels: false });
 
 export const picture = (width = 320, height = 200) => canvas(width, height).jpeg().toBuffer();
+
+/** A small PNG whose header gives another size. */
+export async function pngClaiming(width, height) {
+  const png = await canvas(8, 8).png().toBuffer();
+  png.writeUInt32BE(width, 16);
+  png.writeUInt32BE(height, 20);
+  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+  return png;
+}
 
 /** A one-page PDF. `trailer` adds entries to its trailer. */
 export const pdf = (trailer = '') =>

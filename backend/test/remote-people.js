@@ -5,7 +5,9 @@ const KM_PER_DEGREE = 111.195;
 /** Pass these as MODERATORS. There are many because one contact gets only a few codes an hour. */
 export const MODERATORS = Array.from({ length: 100 }, (_, index) => `moderator${index}@example.com`);
 
-export const newPhone = () => `+9190${String(randomInt(1e8)).padStart(8, '0')}`;
+// Counted, so that no two people get the same one. The start differs for benchmarks that keep their data.
+let lastPhone = randomInt(9_010_000_000, 9_090_000_000);
+export const newPhone = () => `+91${++lastPhone}`;
 export const newAddress = () => `10.${randomInt(256)}.${randomInt(256)}.${randomInt(1, 255)}`;
 
 /** The date in India, `days` from now, as 2027-03-15. */

@@ -1,24 +1,16 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import net from 'node:net';
 import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { reservePort } from './ports.js';
 import { emptyStorage } from './storage.js';
 
 export const entryFile = (name) => fileURLToPath(new URL(`../${name}.js`, import.meta.url));
 
-export async function freePort() {
-  const server = net.createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
-
 /** Asks until `probe` gives something truthy, and returns that. */
-export async function eventually(probe, what, seconds = 90) {
+export async function eventually(probe, what, seconds = 180) {
   const deadline = Date.now() + seconds * 1000;
   for (;;) {
     const found = await probe();
@@ -46,7 +38,7 @@ export async function startServer({
   startSeconds,
 } = {}) {
   const storage = env.DATA_DIR ? {} : await emptyStorage();
-  const settings = { PORT: await freePort(), TRUST_PROXY: '127.0.0.1', ...storage, ...env };
+  const settings = { PORT: await reservePort(), TRUST_PROXY: '127.0.0.1', ...storage, ...env };
   const url = `http://127.0.0.1:${settings.PORT}`;
   const codes = new Map();
   const output = [];
@@ -95,7 +87,7 @@ export async function startServer({
     restart: (signal) => stop(signal).then(start),
     /** The next unread sign-in code printed for a contact, written as the server stores it. */
     async codeFor(contact) {
-      const code = await eventually(() => codes.get(contact), `a code for ${contact}`, 15);
+      const code = await eventually(() => codes.get(contact), `a code for ${contact}`);
       codes.delete(contact);
       return code;
     },

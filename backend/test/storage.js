@@ -7,6 +7,8 @@ import { tempFolder } from './temp-folder.js';
 /** The settings of the engines that `npm run test:cluster` started, or null under `npm test`. */
 const SHARED_ENGINES = JSON.parse(process.env.TEST_CLUSTER ?? 'null');
 
+export const ON_CLUSTER = Boolean(SHARED_ENGINES);
+
 export const newDataDir = () => path.join(tempFolder(), 'data');
 
 export async function queryOnce(connectionString, text, values) {
@@ -37,4 +39,4 @@ export async function clusterStorage(engines = SHARED_ENGINES) {
 }
 
 /** Whichever of the two this run is testing. */
-export const emptyStorage = SHARED_ENGINES ? clusterStorage : embeddedStorage;
+export const emptyStorage = ON_CLUSTER ? clusterStorage : embeddedStorage;

@@ -4,6 +4,7 @@ import { DAY_MS } from '@cook/rules';
 import { buildApp } from '../app.js';
 import { readConfig } from '../config.js';
 import { openContext } from '../context.js';
+import { forRequests } from '../database/connect.js';
 import { tasks } from '../resources/index.js';
 import { createLog } from '../services/log.js';
 import { apiClient, MODERATORS, peopleOn } from './remote-people.js';
@@ -31,7 +32,7 @@ export async function startWorld(settings = {}) {
       send: async ({ phone, email }, code) => sent.set(phone ?? email, code),
     },
   });
-  const app = await buildApp(ctx);
+  const app = await buildApp(forRequests(ctx));
   const url = await app.listen({ port: 0, host: '127.0.0.1' });
   after(async () => {
     await app.close();

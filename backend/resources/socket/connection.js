@@ -16,7 +16,7 @@ const SUSPENDED_CLOSE_MS = 2000;
 // These two count for a user across all their sockets, and the rest for each socket.
 const CONNECTING = { max: 120, seconds: 60 };
 const EVENTS = { max: 1200, seconds: 60 };
-const ANY_FRAMES = { perSecond: 500, burst: 5000 };
+const ANY_FRAMES = { perSecond: 500, burst: 1000 };
 const AUDIO_BYTES = { perSecond: 10_000, burst: 20_000 };
 const AUDIO_FRAME_BYTES = 2048;
 const WAITING_BYTES = 262_144;
@@ -108,6 +108,8 @@ export class Connection {
   }
 
   async #signIn(token) {
+    // From here on any wait is the server's, and closing would only bring the app back to queue again.
+    clearTimeout(this.#closing);
     const user = await userForToken(this.ctx, token);
     if (!user) throw signedOut();
     checkAccess(user, { evenWhen: ['suspended'] });
@@ -119,7 +121,6 @@ export class Connection {
     if (!(await userForToken(this.ctx, token))) throw signedOut();
     const incoming = await incomingFor(this.ctx, user.id);
 
-    clearTimeout(this.#closing);
     this.line = new Line(this.ctx, this.wire);
     this.wire.send('ready', { userId: user.id });
     if (incoming) this.wire.send('call.incoming', incoming);

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { startObjectStore, startPostgres, startRedis } from '../engines.js';
 import { apiClient, newPhone, peopleOn } from '../remote-people.js';
 import { eventually, startServer } from '../server-process.js';
-import { clusterStorage, newDataDir } from '../storage.js';
+import { clusterStorage, newDataDir, queryOnce } from '../storage.js';
 import { refused } from '../world.js';
 import { picture } from '../pictures.js';
 import { persist, startWriting } from './writers.js';
@@ -34,6 +34,9 @@ async function throughOutage(engine, meanwhile) {
 
 test('PostgreSQL crashes and comes back', async () => {
   await throughOutage(postgres, () => refused(stranger.get('/health'), 503, 'unavailable'));
+  const locks = () =>
+    queryOnce(storage.DATABASE_URL, "SELECT FROM pg_locks WHERE locktype = 'advisory' AND objsubid = 2");
+  await eventually(async () => (await locks()).rowCount === 5, 'the server to show its terms again');
   const outOfStep = startServer({ env: { ...storage, DATA_DIR: newDataDir(), SECRET: 'x'.repeat(32) } });
   await assert.rejects(outOfStep, /SECRET differs/);
 });

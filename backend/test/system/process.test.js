@@ -4,8 +4,9 @@ import http from 'node:http';
 import { json } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { ROOT } from '../../../scripts/shell.js';
+import { reservePort } from '../ports.js';
 import { apiClient, newPhone, peopleOn } from '../remote-people.js';
-import { eventually, freePort, startServer } from '../server-process.js';
+import { eventually, startServer } from '../server-process.js';
 import { embeddedStorage } from '../storage.js';
 import { refused } from '../world.js';
 
@@ -23,7 +24,7 @@ test('a second server on the same data folder is refused, and the first carries 
 
 test('a setting that cannot work is named at start', async () => {
   await assert.rejects(startServer({ env: { PORT: 'eighty' } }), /Bad setting PORT/);
-  const DATABASE_URL = `postgres://cook:hunter2@127.0.0.1:${await freePort()}/cooks`;
+  const DATABASE_URL = `postgres://cook:hunter2@127.0.0.1:${await reservePort()}/cooks`;
   await assert.rejects(startServer({ env: { DATABASE_URL } }), ({ message }) => {
     return message.includes('DATABASE_URL cannot be reached') && !message.includes('hunter2');
   });

@@ -4,22 +4,25 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { inDays, peopleOn } from '../remote-people.js';
 import { picture } from '../pictures.js';
 
+const LONGEST_OUTAGE_MS = 200_000;
+
 const isOutage = (error) => error instanceof TypeError || error.status === 503; // fetch fails with a TypeError
 
 /** Tries again through an outage, as a person would. Any other failure is the test's. */
 export async function persist(call, outages = []) {
-  for (;;) {
+  for (const deadline = Date.now() + LONGEST_OUTAGE_MS; ;) {
     try {
       return await call();
     } catch (error) {
-      if (!isOutage(error)) throw error;
+      if (!isOutage(error) || Date.now() > deadline) throw error;
       outages.push(error);
-      await sleep(50);
+      // A try that reaches the server counts against the person's rate limits.
+      await sleep(error.status ? 2000 : 100);
     }
   }
 }
 
-export async function everyItem(person, route) {
+async function everyItem(person, route) {
   const items = [];
   for (let cursor = ''; cursor !== null;) {
     const page = await person.get(cursor ? `${route}?cursor=${cursor}` : route);
@@ -84,7 +87,7 @@ async function newTeam(make, outages) {
       );
     }
     assert.equal((await hirer.get(`/pros/${cook.id}`)).ratingCount, rounds.length);
-    assert.ok((await cook.get(avatar.url)).length > 0);
+    assert.ok((await persist(() => cook.get(avatar.url))).length > 0);
   }
 
   return { playRound, check, rounds };
