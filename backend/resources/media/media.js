@@ -11,6 +11,8 @@ import { presentPicture } from './urls.js';
 const MEGABYTE = 1_048_576;
 // The app sends at most 500 KB, but a photo may come to the API straight from a camera.
 const PICTURE_BYTES = 15 * MEGABYTE;
+// What a form may hold beside its file.
+const FORM_BYTES = 65_536;
 const UPLOADS = { max: 120, seconds: 3600 };
 
 const anyone = () => true;
@@ -37,16 +39,23 @@ const KINDS = {
   id_doc: { roles: ['pro'], readers: nobody, isDocument: true },
 };
 
-async function readUpload(request, maxBytes) {
-  try {
-    const part = await request.file({ limits: { fileSize: maxBytes } });
-    return await part.toBuffer();
-  } catch (error) {
-    if (error.code === 'FST_REQ_FILE_TOO_LARGE') {
-      throw new Refusal(413, 'file_too_large', { megabytes: maxBytes / MEGABYTE });
-    }
-    throw invalid({ file: { code: 'file_required' } });
-  }
+function readUpload(request, maxBytes) {
+  const tooLarge = () => new Refusal(413, 'file_too_large', { megabytes: maxBytes / MEGABYTE });
+  const noFile = () => invalid({ file: { code: 'file_required' } });
+  return new Promise((resolve, reject) => {
+    request
+      .file({ limits: { fileSize: maxBytes } })
+      .then((part) => part.toBuffer())
+      .then(resolve, (error) => reject(error.code === 'FST_REQ_FILE_TOO_LARGE' ? tooLarge() : noFile()));
+    // The parser reports a file that is too large only at the end of the body, however far off that is.
+    let room = maxBytes + FORM_BYTES;
+    request.raw.on('data', function count(chunk) {
+      room -= chunk.length;
+      if (room >= 0) return;
+      request.raw.off('data', count);
+      reject(tooLarge());
+    });
+  });
 }
 
 export async function upload(ctx, kind, request) {

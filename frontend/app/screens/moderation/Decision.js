@@ -22,7 +22,9 @@ export function Decision({ move, path, name, effect = t(`moderation.effects.${mo
   });
 
   async function ask() {
-    const reason = needsReason && { label: t('moderation.reason'), limit: LIMITS.reason };
+    // A reason that could not be sent is offered again.
+    const initial = action.isError ? action.variables.reason : '';
+    const reason = needsReason && { label: t('moderation.reason'), limit: LIMITS.reason, initial };
     const answer = await confirm({ title: label, message: effect, confirmLabel: label, danger, reason });
     if (answer) action.mutate({ reason: answer.reason });
   }

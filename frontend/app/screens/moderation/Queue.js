@@ -20,6 +20,8 @@ export function Queue({ name, path, params, header, empty = t(`moderation.empty.
     >
       <PagedList
         query={query}
+        // The log has no buttons, so the keys can scroll it only if it takes the focus itself.
+        tabIndex={0}
         // The key stops a recycled row from showing one person's file under another's name.
         renderItem={(item) => <Item key={item.id} item={item} />}
         empty={<EmptyState icon="inbox" title={empty} />}

@@ -14,8 +14,7 @@ function BlockedPerson({ person: { id, name, avatarUrl } }) {
         leading={<Avatar name={name} url={avatarUrl} size="small" />}
         trailing={
           <Button
-            size="small"
-            variant="secondary"
+            variant="link"
             label={t('trust.block.undo')}
             name={t('trust.block.undoFor', { name })}
             busy={unblock.isPending}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Button, Card, Field, Input, Notice, PicturePicker, Select } from '../../components';
 import { t } from '../../locales';
 
-const PREVIEW = { width: '100%', aspectRatio: 2 };
+const PREVIEW = { width: '100%', aspectRatio: 2, marginBottom: 4 };
 
 function Preview({ file }) {
   if (file.type === 'application/pdf') return <Notice tone="green" icon="file" text={file.name} />;
