@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after } from 'node:test';
-import { DAY_MS } from '@cook/rules';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { DAY_MS, istDate } from '@cook/rules';
 import { buildApp } from '../app.js';
 import { readConfig } from '../config.js';
 import { openContext } from '../context.js';
@@ -10,11 +11,20 @@ import { createLog } from '../services/log.js';
 import { apiClient, MODERATORS, peopleOn } from './remote-people.js';
 import { emptyStorage } from './storage.js';
 
+const LONGEST_FILE_MS = 5 * 60_000;
+
+/** Tests speak of "today", so a file does not begin if India's date is about to change under it. */
+async function waitOutMidnight() {
+  const dateAtEnd = istDate(new Date(Date.now() + LONGEST_FILE_MS));
+  while (istDate(new Date()) !== dateAtEnd) await sleep(1000);
+}
+
 /**
  * The real app and database in this process, on a loopback port, with a clock that tests can move.
  * Call it once at the top of a test file; it closes after the file's tests.
  */
 export async function startWorld(settings = {}) {
+  await waitOutMidnight();
   const config = readConfig({
     MODERATORS: MODERATORS.join(),
     TRUST_PROXY: '127.0.0.1',

@@ -2,8 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import http from 'node:http';
 import { test } from 'node:test';
-import { crc32 } from 'node:zlib';
-import { canvas } from '../pictures.js';
+import { pngClaiming } from '../pictures.js';
 import { refused, startWorld } from '../world.js';
 
 const world = await startWorld();
@@ -25,8 +24,11 @@ test('a JSON body over 64 KB is refused unread, whether or not it states its len
   assert.equal(await statusBeforeTheEnd('PUT', '/me', json, ' '.repeat(70_000)), 413);
 });
 
-test('an ID file over 5 MB is refused', async () => {
+test('an ID file over 5 MB is refused, and one far over it without waiting for its end', async () => {
   await refused(pro.upload('id_doc', Buffer.alloc(5_242_881), 'id.pdf'), 413);
+  const form = { 'content-type': 'multipart/form-data; boundary=edge' };
+  const start = `--edge\r\ncontent-disposition: form-data; name="file"; filename="id.pdf"\r\n\r\n`;
+  assert.equal(await statusBeforeTheEnd('POST', '/media?kind=id_doc', form, start.padEnd(5_400_000)), 413);
 });
 
 test('JSON nested 30,000 deep is refused as bad input, with or without an Idempotency-Key', async () => {
@@ -48,10 +50,7 @@ test('JSON nested 30,000 deep is refused as bad input, with or without an Idempo
 });
 
 test('a small file that claims 400 megapixels is refused from its header', async () => {
-  const png = await canvas(8, 8).png().toBuffer();
-  png.writeUInt32BE(20_000, 16);
-  png.writeUInt32BE(20_000, 20);
-  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+  const png = await pngClaiming(20_000, 20_000);
   const { problems } = await refused(pro.upload('gallery', png, 'wide.png'), 422);
   assert.equal(problems.file.code, 'picture_pixels');
 });
