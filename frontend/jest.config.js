@@ -15,10 +15,17 @@ const SHIPPED_UNCOMPILED = [
 ];
 
 module.exports = {
-  // The first render compiles the whole app.
-  testTimeout: 120_000,
+  // The only limit in real time. It is generous, as a file's first render also compiles much of the app.
+  testTimeout: 600_000,
   projects: ['android', 'ios'].map((platform) => ({
     preset: `jest-expo/${platform}`,
+    // Time passes only while a test waits, so neither a slow machine nor the date can change a result.
+    fakeTimers: {
+      enableGlobally: true,
+      now: Date.parse('2027-01-06T12:00+05:30'),
+      doNotFake: ['nextTick', 'queueMicrotask'],
+    },
+    clearMocks: true,
     setupFiles: ['./test/nativeModules.js'],
     setupFilesAfterEnv: ['./test/setup.js'],
     moduleNameMapper: { '\\.css$': '<rootDir>/test/noStyles.js' },

@@ -1,33 +1,28 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager, timeoutManager } from '@tanstack/react-query';
-import { act, cleanup, configure } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { cleanup, configure } from '@testing-library/react-native';
 import { endSession } from '../app/api';
-import { useQuestion } from '../app/components/confirm';
-import { hideToast } from '../app/components/toast';
-import { usePreferences } from '../app/device/preferences';
 import { resetFakeCall } from './fakeCallTransport';
 import './socketStandIn';
+import { resetStores } from './stores';
 
+jest.mock('zustand', () => require('./stores'));
 jest.mock('../app/providers/live/callTransport', () => require('./fakeCallTransport'));
 beforeEach(resetFakeCall);
 
-configure({ asyncUtilTimeout: 15_000 });
+// These are on the tests' clock, which moves only while a test waits.
+const PATIENCE_MS = 5000;
+const BETWEEN_TESTS_MS = 60_000;
 
-// The cache's week-long timers must not keep Jest running.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-  clearTimeout,
-  clearInterval,
-});
+configure({ asyncUtilTimeout: PATIENCE_MS });
 
 afterEach(async () => {
-  // Signing out first empties the cache while the app can still store that.
-  await act(endSession);
   cleanup();
-  hideToast();
-  useQuestion.setState({ question: null });
-  usePreferences.setState({ theme: 'system', language: 'en' });
+  // What the app left on a timer must happen before the device is wiped. The cache's last write is one:
+  // landing later, it would hand this test's replies to the next.
+  await jest.advanceTimersByTimeAsync(BETWEEN_TESTS_MS);
+  await endSession();
+  resetStores();
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
 });

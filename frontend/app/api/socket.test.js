@@ -7,15 +7,11 @@ const pass = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
 const attempts = () => socketServer.sent('auth').length;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   stop = keepConnected('a-token');
   await pass(0);
 });
 
-afterEach(() => {
-  stop();
-  jest.useRealTimers();
-});
+afterEach(() => stop());
 
 test('the token goes in the first frame', () => {
   expect(socketServer.frames).toEqual([{ event: 'auth', data: { token: 'a-token' } }]);

@@ -71,10 +71,8 @@ test('the microphone is turned down while the far side speaks, and not while it 
   mockPhone.speak(TONE);
   expect(sentLoudness()).toBeGreaterThan(0.3);
 
-  jest.useFakeTimers();
   transport.hear(encodeFrame(TONE));
   mockPhone.speak(TONE);
-  jest.useRealTimers();
   expect(sentLoudness()).toBeLessThan(0.05);
 });
 

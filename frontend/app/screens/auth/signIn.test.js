@@ -1,7 +1,4 @@
 import { NEWCOMER, PLACE, renderApp, screen, setOnline, tap, type } from '../../../test';
-import { forgetCode } from './pendingCode';
-
-beforeEach(forgetCode);
 
 async function askForCode(number = '98765 43210') {
   await type('Mobile number', number);

@@ -1,4 +1,4 @@
-import { act, fireEvent, HIRER, renderApp, screen, waitFor } from '../../../test';
+import { HIRER, perform, renderApp, screen, tap, waitFor } from '../../../test';
 import { fakeCall } from '../../../test/fakeCallTransport';
 import { THREAD } from '../../../test/replies/chat';
 import { socketServer } from '../../../test/socketStandIn';
@@ -7,11 +7,7 @@ import { navigationRef } from '../../navigation/goTo';
 
 const CALL = { callId: '00000000-0000-4000-8000-00000000ca11', conversationId: THREAD.id };
 
-const emit = (event, data) => act(async () => socketServer.emit(event, { ...CALL, ...data }));
-const press = async (name) => {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-};
+const emit = (event, data) => perform(() => socketServer.emit(event, { ...CALL, ...data }));
 const expectScreen = (name) => waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe(name));
 
 async function openThread(canCall = true) {
@@ -27,7 +23,7 @@ async function openThread(canCall = true) {
 
 async function ring() {
   await openThread();
-  await press('Call');
+  await tap('Call');
   await screen.findByText('Ringing…');
   await emit('call.ringing');
 }
@@ -43,11 +39,11 @@ test('a call rings, connects, mutes and hangs up', async () => {
   expect(fakeCall.state).toBe('ringing');
 
   await emit('call.answered');
-  await press('Mute');
+  await tap('Mute');
   expect(fakeCall).toMatchObject({ state: 'talking', muted: true });
   expect(socketServer.sent('call.mute')).toEqual([{ callId: CALL.callId, muted: true }]);
 
-  await press('Hang up');
+  await tap('Hang up');
   await expectScreen('Conversation');
   expect([fakeCall.state, socketServer.sent('call.hangup')]).toEqual(['closed', [{ callId: CALL.callId }]]);
 });
@@ -66,7 +62,7 @@ test.each([
 test('a cut socket drops the call with a message', async () => {
   await ring();
   await emit('call.answered');
-  await act(async () => socketServer.cut());
+  await perform(() => socketServer.cut());
   expect(screen.getByText(/The line dropped/)).toBeOnTheScreen();
   expect(fakeCall.state).toBe('closed');
 });
@@ -74,8 +70,8 @@ test('a cut socket drops the call with a message', async () => {
 test('Back asks before it ends a call', async () => {
   await ring();
   await emit('call.answered');
-  await press('Back');
-  await press('Cancel');
+  await tap('Back');
+  await tap('Cancel');
   expect(fakeCall.state).toBe('talking');
   await expectScreen('Call');
 });
@@ -83,7 +79,7 @@ test('Back asks before it ends a call', async () => {
 test('a refused microphone is explained, and nobody is rung', async () => {
   await openThread();
   fakeCall.failure = { name: 'NotAllowedError' };
-  await press('Call');
+  await tap('Call');
   expect(await screen.findByText(/The microphone is not allowed/)).toBeOnTheScreen();
   expect(socketServer.sent('call.offer')).toEqual([]);
 });
@@ -92,7 +88,7 @@ test('an incoming call rings with the microphone closed until it is answered', a
   await openThread();
   await emit('call.incoming', { from: THREAD.other });
   expect(fakeCall).toMatchObject({ ringing: true, state: 'closed' });
-  await press('Answer');
+  await tap('Answer');
   expect(socketServer.sent('call.answer')).toEqual([{ callId: CALL.callId }]);
   await emit('call.answered');
   expect(fakeCall).toMatchObject({ ringing: false, state: 'talking' });

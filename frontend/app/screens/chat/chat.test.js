@@ -1,5 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, HIRER, PRO, refuse, renderApp, screen, setOnline, waitFor } from '../../../test';
+import {
+  act,
+  fireEvent,
+  HIRER,
+  perform,
+  PRO,
+  refuse,
+  renderApp,
+  screen,
+  setOnline,
+  tap,
+  waitFor,
+} from '../../../test';
 import { messageAt, THREAD } from '../../../test/replies/chat';
 import { socketServer } from '../../../test/socketStandIn';
 import { queryClient, signOut } from '../../api';
@@ -33,8 +45,7 @@ async function openThread({ history = { length: 1 }, thread, replies } = {}) {
   return server;
 }
 
-const emit = (event, data) => act(async () => socketServer.emit(event, data));
-const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const emit = (event, data) => perform(() => socketServer.emit(event, data));
 const field = () => screen.getByLabelText('Message');
 const shownPositions = () => screen.getByTestId('messages').props.data.map(({ position }) => position);
 
@@ -64,7 +75,7 @@ test('opening a chat with a person starts their thread, or says why not', async 
   expect(await screen.findByText(/You can chat once you have applied/)).toBeOnTheScreen();
 
   server.reply('POST /conversations', THREAD);
-  await press('Back');
+  await tap('Back');
   await act(async () => goTo('Conversation', { userId: THREAD.other.id }));
   expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
   expect(navigationRef.getCurrentRoute().params).toEqual({ id: THREAD.id });
@@ -74,7 +85,7 @@ test('a sent message leaves the field once it is acknowledged', async () => {
   await openThread();
   acknowledgeAt(2);
   fireEvent.changeText(field(), 'Can you start on Monday?');
-  await press('Send');
+  await tap('Send');
   expect(await screen.findByText('Can you start on Monday?')).toBeOnTheScreen();
   await waitFor(() => expect(field()).toHaveDisplayValue(''));
   expect(socketServer.sent('typing')).toHaveLength(1);
@@ -85,14 +96,14 @@ test('offline, Send shows the toast and keeps the draft, which goes only on anot
   acknowledgeAt(2);
   await setOnline(false);
   fireEvent.changeText(field(), 'Namaste');
-  await press('Send');
+  await tap('Send');
   expect(await screen.findByText(OFFLINE)).toBeOnTheScreen();
   expect(screen.getByText('Message 1')).toBeOnTheScreen();
 
   await setOnline(true);
   await waitFor(() => expect(isConnected()).toBe(true));
   expect(socketServer.sent('message.send')).toEqual([]);
-  await press('Send');
+  await tap('Send');
   expect(await screen.findByText('Namaste')).toBeOnTheScreen();
 });
 
@@ -100,12 +111,12 @@ test('when the acknowledgement is lost, the next tap repeats the client id', asy
   await openThread();
   socketServer.handlers['message.send'] = () => socketServer.cut();
   fireEvent.changeText(field(), 'Namaste');
-  await press('Send');
+  await tap('Send');
   await screen.findByText(OFFLINE);
 
   acknowledgeAt(2);
   await waitFor(() => expect(isConnected()).toBe(true));
-  await press('Send');
+  await tap('Send');
   await screen.findByText('Namaste');
   const [first, second] = socketServer.sent('message.send');
   expect(second).toEqual(first);
@@ -174,7 +185,7 @@ test('a thread with a deleted person is read-only, under "Former user"', async (
 
 test('dialling is offered only when the server gives the number', async () => {
   const server = await openThread();
-  await press('More');
+  await tap('More');
   expect(screen.queryByText(/Dial/)).toBeNull();
   server.reply('GET /conversations/:id', { ...THREAD, phone: '+919876543210' });
   await emit('conversation.updated', { conversationId: THREAD.id });
@@ -184,7 +195,7 @@ test('dialling is offered only when the server gives the number', async () => {
 test('a draft waits in its thread, and goes at sign-out', async () => {
   await openThread();
   fireEvent.changeText(field(), 'Half a thought');
-  await press('Back');
+  await tap('Back');
   await act(async () => goTo('Conversation', { id: THREAD.id }));
   expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
 
@@ -195,8 +206,8 @@ test('a draft waits in its thread, and goes at sign-out', async () => {
 
 test('a message from the other side leads to Report', async () => {
   await openThread();
-  await press(/^Lakshmi Iyer: Message 1/);
-  await press('Report this message');
+  await tap(/^Lakshmi Iyer: Message 1/);
+  await tap('Report this message');
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: 'Report',
     params: { kind: 'message', id: messageAt(1).id, userId: PRO.id },

@@ -27,8 +27,6 @@ async function savedLocation(server) {
   return server.sent('PUT /me')[0].body.location;
 }
 
-afterEach(() => jest.useRealTimers());
-
 test('a typed locality is saved once it is confirmed', async () => {
   const server = await openPicker();
   await type('kora');
@@ -83,11 +81,9 @@ test('when the device is slow, typing is offered within 10 s, and a late answer 
   deviceAnswers('granted', new Promise((resolve) => (answer = resolve)));
   const server = await openPicker();
   const button = await screen.findByRole('button', { name: 'Use my location' });
-  jest.useFakeTimers();
   fireEvent.press(button);
   await act(() => jest.advanceTimersByTimeAsync(10_000));
   expect(screen.getByText(/You can type your area/)).toBeOnTheScreen();
-  jest.useRealTimers();
 
   await type('kora');
   await press(/Koramangala/);
