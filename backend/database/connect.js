@@ -28,6 +28,8 @@ function openServer(connectionString, log) {
       max,
       connectionTimeoutMillis: 5000,
       keepAlive: true,
+      // A new connection has to plan the prepared statements again.
+      idleTimeoutMillis: 600_000,
       // Not as start-up parameters, which poolers refuse.
       onConnect: (client) => client.on('error', () => {}).query(`${NO_JIT}; ${timeouts}`),
     });

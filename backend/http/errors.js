@@ -1,7 +1,7 @@
 import { notFound, Refusal } from '../refusal.js';
 
-// PostgreSQL's classes for a broken connection, exhausted resources and a shutdown; then Node's own.
-const OUTAGE_CODE = /^(08...|53...|57P0.|UNAVAILABLE|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;
+// PostgreSQL's classes for a broken connection, exhausted resources, a shutdown and a timeout; then Node's own.
+const OUTAGE_CODE = /^(08...|53...|57P0.|57014|UNAVAILABLE|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;
 const OUTAGE_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered)/;
 

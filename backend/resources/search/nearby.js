@@ -62,8 +62,10 @@ function statementFor(search, given) {
           lateral (
             select least(max_mm, case when got = ${count} then ${worthLooking} end, start_mm + case
               when reached < start_mm then 600e3
-              when got in (0, ${count}) then (reached - start_mm) * 3
-              else (reached - start_mm) * greatest(1.4, 1.25 * sqrt(${count}::float8 / got))
+              when got between 1 and ${count - 1} then (reached - start_mm) * greatest(1.4, 1.25 * sqrt(${count}::float8 / got))
+              -- Each circle reads the last one again, so a large one might as well be the whole.
+              when (reached - start_mm) * 5 > max_mm then max_mm
+              else (reached - start_mm) * 3
             end) as edge offset 0
           ) next
         where edge > reached
@@ -85,6 +87,7 @@ function givenCursor(cursor) {
 
 export const cursorAfter = ({ rank, mm, id }) => `${rank}_${mm}_${id}`;
 
+// The conditions, the count and the cursor's presence decide a statement's text.
 const statements = new Map();
 
 /**
@@ -107,15 +110,12 @@ export async function searchAround(ctx, { point, radiusKm, cursor }, search) {
     ...after,
     ...search.given,
   };
-  const text = statementFor(search, given);
-  if (!statements.has(text)) statements.set(text, `search-${statements.size}`);
+  const shape = `${search.where}${search.count}${Boolean(cursor)}`;
+  if (!statements.has(shape)) {
+    statements.set(shape, { name: `search-${statements.size}`, text: statementFor(search, given) });
+  }
   const values = Object.values(given).map(([, value]) => value);
-  const { rows } = await ctx.database.pool.query({ name: statements.get(text), text, values });
-  return JSON.parse(`[${rows[0].found}]`).map(([rank, mm, id, share, card]) => ({
-    rank,
-    mm,
-    id,
-    share,
-    card,
-  }));
+  const { rows } = await ctx.database.pool.query({ ...statements.get(shape), values });
+  const found = JSON.parse(`[${rows[0].found}]`);
+  return found.map(([rank, mm, id, share, card]) => ({ rank, mm, id, share, card }));
 }
