@@ -90,6 +90,30 @@ for (const role of ['hirer', 'pro']) {
   });
 }
 
+/** Lets the POST reach the server, and loses its reply. */
+const loseReplyTo = (page, path) =>
+  page.route(`**${path}`, async (route) => {
+    if (route.request().method() !== 'POST') return route.continue();
+    await route.fetch({ timeout: 60_000 });
+    return route.abort('connectionreset');
+  });
+
+test('the receipts still come when the replies are lost', async ({ make, open, server }) => {
+  const hirer = await make.hirer();
+  const page = await open(hirer, { path: 'delete-account' });
+  await loseReplyTo(page, '/me/deletion');
+  await button(page, 'Delete my account').click();
+  await button(page, 'Yes, delete it').click();
+  await expect(page.getByText('Your account is now hidden')).toBeVisible();
+
+  await button(page, 'Done').click();
+  await enterCode(page, server, hirer.phone);
+  await loseReplyTo(page, '/me/deletion/erase');
+  await button(page, 'Erase now').click();
+  await button(page, 'Yes, erase it').click();
+  await expect(page.getByText('Your account has been erased')).toBeVisible({ timeout: 60_000 });
+});
+
 test("the screen gives the user's own counts, and the other side then sees a former user", async ({
   make,
   open,

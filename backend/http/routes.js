@@ -1,9 +1,10 @@
 import { field, validate } from '@cook/rules';
 import * as z from 'zod';
 import { inTransaction } from '../database/transaction.js';
-import { invalid, notFound, signedOut } from '../refusal.js';
+import { invalid, notFound } from '../refusal.js';
 import { checkAccess } from '../resources/auth/access.js';
 import { userForToken } from '../resources/auth/sessions.js';
+import { refuseToken } from '../resources/deletion/receipts.js';
 import { onceFor } from './idempotency.js';
 
 const errorReply = z.object({
@@ -43,7 +44,7 @@ async function identify(ctx, route, request) {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   const user = token && (await userForToken(ctx, token));
   if (route.public) return user || null;
-  if (!user) throw signedOut();
+  if (!user) throw await refuseToken(ctx, token);
   checkAccess(user, route);
   return user;
 }

@@ -5,7 +5,7 @@ import { emit } from '../../services/realtime.js';
 const SESSION_DAYS = 30;
 const MODERATOR_SESSION_DAYS = 0.5;
 
-const hashOf = (token) => createHash('sha256').update(token).digest('base64url');
+export const hashOf = (token) => createHash('sha256').update(token).digest('base64url');
 
 /** The role in force. Moderators are whoever the settings name right now. */
 export const roleOf = (ctx, user) =>

@@ -25,6 +25,7 @@ export const TABLES = {
   users: {
     links: { avatar_id: UNLINKED },
     export: (me) => sql`select * from users where id = ${me}`,
+    withheld: ['receiptFor'],
   },
   sessions: {
     links: { user_id: ERASED },
@@ -178,7 +179,7 @@ export const TABLES = {
 
   // A purge starts by doing all the work that waits here.
   backlog: { links: { people: BY_PURGE }, notExported: 'Work under way, whose result is exported' },
-  erasures: { links: {}, notExported: 'Dates only' },
+  erasures: { links: {}, notExported: 'Dates, and for a day the hash of an ended token' },
   sms_counts: { links: {}, notExported: 'A number for each day' },
 };
 

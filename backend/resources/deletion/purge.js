@@ -41,7 +41,10 @@ export async function eraseRows(outer, userId, shouldErase = () => true) {
 
     const now = ctx.now();
     const dueAt = new Date(Math.min(now, purgeTime(user.deletionRequestedAt ?? now)));
-    await ctx.db.insertInto('erasures').values({ dueAt, rowsErasedAt: now }).execute();
+    await ctx.db
+      .insertInto('erasures')
+      .values({ dueAt, rowsErasedAt: now, receiptFor: ctx.user?.tokenHash })
+      .execute();
     await ctx.deletionLog.record(userId, { state: 'erased', removeReviews, at: now });
   });
 }

@@ -47,8 +47,8 @@ test('on day 14 it is too late to restore, and the purge leaves one record of da
   await purge();
   assert.equal(await userRow(world, pro), undefined);
   await refused(late.get('/me'), 401);
-  const [{ id, ...dates }, ...others] = await rowsOf('erasures');
-  assert.deepEqual([dates.dueAt, others, complaints()], [purgeAt, [], []]);
+  const [{ id, receiptFor, ...dates }, ...others] = await rowsOf('erasures');
+  assert.deepEqual([dates.dueAt, receiptFor, others, complaints()], [purgeAt, null, [], []]);
   assert.notEqual(id, pro.id);
   for (const date of Object.values(dates)) assert.match(date, /^\d{4}-.*Z$/);
 });

@@ -31,8 +31,8 @@ export async function previewDeletion(ctx) {
   return { ...rows[0], purgeAt: purgeTime(ctx.now()).toISOString() };
 }
 
-const setRequestTime = (ctx, userId, deletionRequestedAt) =>
-  ctx.db.updateTable('users').set({ deletionRequestedAt }).where('id', '=', userId).execute();
+const updateUser = (ctx, userId, changes) =>
+  ctx.db.updateTable('users').set(changes).where('id', '=', userId).execute();
 
 async function endDealings(ctx, { id, role }) {
   const mine = sql`${sql.ref(`${role}Id`)} = ${id}`;
@@ -66,8 +66,7 @@ async function tellChatPartners(ctx, userId) {
   );
 }
 
-async function hide(ctx, user, at) {
-  await setRequestTime(ctx, user.id, at);
+async function hide(ctx, user) {
   await refreshListing(ctx, user.id);
   if (user.role) await endDealings(ctx, user);
   // An ID is too sensitive to wait for the purge.
@@ -93,7 +92,8 @@ export const requestDeletion = (outer, userId, { removeReviews = false, at = out
     if (!user) return null;
     const requestedAt = user.deletionRequestedAt ?? at;
     await endSessions(ctx, userId);
-    if (!user.deletionRequestedAt) await hide(ctx, user, requestedAt);
+    await updateUser(ctx, userId, { deletionRequestedAt: requestedAt, receiptFor: ctx.user?.tokenHash });
+    if (!user.deletionRequestedAt) await hide(ctx, user);
     if (removeReviews) await removeReviewsBy(ctx, userId);
     await forgetStoredReplies(ctx, userId);
     if (!user.deletionRequestedAt || removeReviews) {
@@ -106,7 +106,7 @@ export const requestDeletion = (outer, userId, { removeReviews = false, at = out
 export const restoreAccount = (outer, userId) =>
   inTransaction(outer, async (ctx) => {
     await lockUsers(ctx, [userId]);
-    await setRequestTime(ctx, userId, null);
+    await updateUser(ctx, userId, { deletionRequestedAt: null, receiptFor: null });
     await refreshListing(ctx, userId);
     await noticeBacklog.clear(ctx);
     await ctx.db

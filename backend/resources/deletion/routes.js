@@ -7,6 +7,7 @@ import {
   deletionReceipt,
   session,
 } from '@cook/rules';
+import { forLongWork } from '../../database/connect.js';
 import { conflict, forbidden, invalid, signedOut } from '../../refusal.js';
 import { readAccount } from '../account/account.js';
 import { withCode } from '../auth/codes.js';
@@ -14,6 +15,7 @@ import { startSession } from '../auth/sessions.js';
 import { lockUsers } from '../people/people.js';
 import { sendExport } from './export.js';
 import { clearBacklogs, purgeAccount, purgeDueAccounts } from './purge.js';
+import { forgetOldReceipts } from './receipts.js';
 import { previewDeletion, requestDeletion, restoreAccount } from './request.js';
 
 function requireRequested(user) {
@@ -37,7 +39,7 @@ async function restore(ctx) {
 
 /** Otherwise a suspended user could erase the account and sign up afresh within a minute. */
 const eraseNow = (ctx) =>
-  purgeAccount(ctx, ctx.user.id, (user) => {
+  purgeAccount(forLongWork(ctx), ctx.user.id, (user) => {
     requireRequested(user);
     if (user.suspendedAt && canRestore(user.deletionRequestedAt, ctx.now()))
       throw forbidden('erase_suspended');
@@ -119,6 +121,7 @@ export const routes = [
 export const tasks = [
   { name: 'purge-accounts', cron: '*/5 * * * *', run: purgeDueAccounts },
   { name: 'clear-backlogs', cron: '*/5 * * * *', run: clearBacklogs },
+  { name: 'forget-receipts', cron: '7 * * * *', run: forgetOldReceipts },
 ];
 
 /** The address that app stores are given. The web build has the page. */

@@ -48,7 +48,7 @@ api.interceptors.response.use(
     noteAnswer(response);
 
     const sentCurrentToken = getToken() && config.headers.Authorization === authHeaders().Authorization;
-    if (response.status === 401 && sentCurrentToken) endSession();
+    if (response.status === 401 && sentCurrentToken) endSession(response.data?.error?.params?.receipt);
     // The account may have been suspended since it was last read.
     if (response.status === 403 && config.url !== '/me') queryClient.invalidateQueries({ queryKey: ME_KEY });
     throw new ApiError(response.status, response.data?.error ?? {});

@@ -3,6 +3,6 @@ export { api, authHeaders, mediaUrl } from './client';
 export { signOut, updateMe, useConfigQuery, useMe, useMeQuery } from './me';
 export { queryKey, useApiQuery, usePagedQuery } from './queries';
 export { queryClient, refreshAll } from './queryClient';
-export { endSession, getToken, startSession, useToken } from './session';
+export { endSession, forgetReceipt, getToken, startSession, useReceipt, useToken } from './session';
 export { uploadFile } from './uploads';
 export { useOnline } from './useOnline';

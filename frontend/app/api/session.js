@@ -8,10 +8,14 @@ import { queryClient } from './queryClient';
 
 export const ME_KEY = ['/me'];
 
-const useSession = create(() => ({ token: null }));
+const useSession = create(() => ({ token: null, receipt: null }));
 
 export const useToken = () => useSession((session) => session.token);
 export const getToken = () => useSession.getState().token;
+
+/** `{ purgeAt }` or `{ erased }`, after a session that ended in a deletion. It is held in memory only. */
+export const useReceipt = () => useSession((session) => session.receipt);
+export const forgetReceipt = () => useSession.setState({ receipt: null });
 
 async function clearStorage() {
   const keys = await AsyncStorage.getAllKeys();
@@ -44,8 +48,8 @@ export async function startSession({ token, user }) {
   useSession.setState({ token });
 }
 
-/** Returns to Welcome and leaves nothing of the user on the device. It does not call the server. */
-export async function endSession() {
-  useSession.setState({ token: null });
+/** Shows `receipt` or else Welcome, and leaves nothing of the user on the device. It does not call the server. */
+export async function endSession(receipt = null) {
+  if (getToken()) useSession.setState({ token: null, receipt });
   await forgetUser();
 }

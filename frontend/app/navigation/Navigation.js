@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { useMeQuery, useToken } from '../api';
+import { useMeQuery, useReceipt, useToken } from '../api';
 import { QueryState } from '../components';
 import { SheetHost } from '../components/SheetFrame';
 import { APP_NAME } from '../device/appName';
@@ -64,7 +64,8 @@ function Screens({ audience }) {
 export function Navigation() {
   const token = useToken();
   const me = useMeQuery();
-  if (!token) return <Screens audience="signedOut" />;
+  const visitor = useReceipt() ? 'departed' : 'signedOut';
+  if (!token) return <Screens key={visitor} audience={visitor} />;
   if (!me.data) return <QueryState query={me} />;
 
   const audience = audienceOf(me.data);

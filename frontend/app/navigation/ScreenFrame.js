@@ -6,6 +6,9 @@ import { Loading } from '../components';
 import { useLanguage } from '../locales';
 import { ScreenBoundary } from './ScreenBoundary';
 
+const needsUser = ({ audience }) =>
+  audience !== 'everyone' && !audience.includes('signedOut') && !audience.includes('departed');
+
 /** Renders a route's screen, and renders it again when the language changes. */
 export function ScreenFrame({ entry, ...screenProps }) {
   useLanguage();
@@ -14,7 +17,7 @@ export function ScreenFrame({ entry, ...screenProps }) {
   const Component = entry.component;
 
   // At sign-out a screen can render once more before the navigator drops it, with no user to show.
-  if (!token && entry.audience !== 'everyone' && !entry.audience.includes('signedOut')) return null;
+  if (!token && needsUser(entry)) return null;
 
   return (
     <ScreenVisible value={visible}>

@@ -80,7 +80,7 @@ Then your details, photos, jobs, applications, whole chats, tickets, reports and
       title: 'What stays afterwards',
       text: `Reviews that you wrote stay as “Former user”, tied neither to you nor to each other, unless you chose to remove them.
 The other side keeps the category, dates and status of each hire, the stars that they gave, and the updates that they got, without your name.
-We keep the dates of the erasure, and a one-way fingerprint of the account’s random number so that no backup can bring it back.`,
+We keep the dates of the erasure, and a one-way fingerprint of the account’s random number so that no backup can bring it back. After Erase now, a fingerprint of that sign-in stays for about a day, to confirm the erasure to your phone.`,
     },
     choices: {
       title: 'Your choices',

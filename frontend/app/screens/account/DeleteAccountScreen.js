@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { api, useApiQuery, useMe } from '../../api';
 import { Button, Card, Checkbox, confirm, hasData, QueryState, Screen, Text } from '../../components';
-import { useAction } from '../../forms';
 import { t } from '../../locales';
 import { formatLongDate } from '../../locales/format';
 import { contactOf } from './contact';
 import { Lines } from './Lines';
-import { leaveWithReceipt } from './receipt';
 import { useDownload } from './useDownload';
+import { useLeaving } from './useLeaving';
 
 /** A sentence for each of these counts that is not 0. */
 const counted = (preview, names) =>
@@ -53,7 +52,7 @@ export function DeleteAccountScreen({ navigation }) {
   const query = useApiQuery('/me/deletion', undefined, { meta: { persist: false } });
   const [removeReviews, setRemoveReviews] = useState(false);
   const download = useDownload();
-  const deletion = useAction(async () => leaveWithReceipt(await api.post('/me/deletion', { removeReviews })));
+  const deletion = useLeaving(() => api.post('/me/deletion', { removeReviews }));
 
   async function ask() {
     const agreed = await confirm({

@@ -1,11 +1,10 @@
 import { DELETION } from '@cook/rules';
-import { useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { forgetReceipt, useReceipt } from '../../api';
 import { Button, Card, EmptyState, Screen } from '../../components';
 import { t } from '../../locales';
 import { formatClock, formatLongDate } from '../../locales/format';
 import { Lines } from './Lines';
-import { forgetReceipt, useReceipt } from './receipt';
 
 function Requested({ purgeAt }) {
   const when = { date: formatLongDate(purgeAt), time: formatClock(purgeAt) };
@@ -44,19 +43,13 @@ function Erased() {
   );
 }
 
-export function ReceiptScreen({ navigation }) {
-  const [{ receipt }] = useState(useReceipt.getState);
-  const close = () => navigation.popTo('Welcome');
-
-  // A receipt is shown once. After a reload there is none.
-  useEffect(() => {
-    if (receipt) forgetReceipt();
-    else navigation.popTo('Welcome');
-  }, [receipt, navigation]);
-
-  if (!receipt) return null;
+export function ReceiptScreen() {
+  const receipt = useReceipt();
   return (
-    <Screen title={t('account.receipt.title')} footer={<Button label={t('common.done')} onPress={close} />}>
+    <Screen
+      title={t('account.receipt.title')}
+      footer={<Button label={t('common.done')} onPress={forgetReceipt} />}
+    >
       {receipt.erased ? <Erased /> : <Requested purgeAt={receipt.purgeAt} />}
     </Screen>
   );

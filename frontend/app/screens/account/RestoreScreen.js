@@ -7,14 +7,14 @@ import { t } from '../../locales';
 import { formatClock, formatLongDate } from '../../locales/format';
 import { SignOutLink } from '../auth/SignOutLink';
 import { contactOf } from './contact';
-import { leaveWithReceipt } from './receipt';
+import { useLeaving } from './useLeaving';
 
 // The reply waits until the database's files have been cleared.
 const ERASE_TIMEOUT_MS = 180_000;
 
 async function eraseNow() {
   await api.post('/me/deletion/erase', undefined, { timeout: ERASE_TIMEOUT_MS });
-  await leaveWithReceipt({ erased: true });
+  return { erased: true };
 }
 
 /** All that someone can reach while their account waits for its purge. */
@@ -23,7 +23,7 @@ export function RestoreScreen() {
   const [restorable] = useState(() => canRestore(me.deletionRequestedAt, new Date()));
   const purgeAt = purgeTime(me.deletionRequestedAt).toISOString();
   const suspended = Boolean(me.suspensionReason);
-  const erase = useAction(eraseNow);
+  const erase = useLeaving(eraseNow);
   const restore = useAction(() => api.post('/me/deletion/restore'), {
     onSuccess: () => toast(t('account.restore.done')),
   });

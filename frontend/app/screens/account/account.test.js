@@ -66,6 +66,16 @@ describe('deleting the account', () => {
     await sees('You are offline. Connect and try again.');
     expect(await readToken()).toBe('stand-in');
   });
+
+  test('shows the receipt that comes with the refusal of a second try, and then Welcome', async () => {
+    const receipt = { purgeAt: '2027-01-20T06:00:00.000Z' };
+    const replies = { 'POST /me/deletion': refuse(401, 'signed_out', { params: { receipt } }) };
+    await renderApp({ as: HIRER, screen: 'DeleteAccount', replies });
+    await confirmDeletion();
+    await sees('Your account is now hidden');
+    await press('Done');
+    await sees('Send code');
+  });
 });
 
 describe('signing in to an account that is being deleted', () => {

@@ -29,7 +29,13 @@ export default [
     path: DELETION_PATH,
     audience: [...MEMBERS, 'moderator', 'suspended', 'choosingRole', 'settingUpProfile'],
   },
-  { name: 'Receipt', component: ReceiptScreen, path: 'deleted', audience: ['signedOut'] },
+  {
+    name: 'Receipt',
+    component: ReceiptScreen,
+    path: 'deleted',
+    audience: ['departed'],
+    homeFor: ['departed'],
+  },
   {
     name: 'Restore',
     component: RestoreScreen,
