@@ -56,7 +56,7 @@ export const reasonInput = z.object({ reason });
 export const optionalReasonInput = z.object({ reason: field.optional(reason) });
 
 /** Someone as a moderator sees them. */
-export const moderatedUser = person.extend({
+const moderatedUser = person.extend({
   role: z.string().nullish(),
   locality: z.string().nullish(),
   suspendedAt: field.moment.nullish(),
@@ -97,7 +97,7 @@ export const moderationLog = field.pageOf(
 
 // Reports and blocks
 
-export const REPORT_KINDS = ['user', 'job', 'review', 'message'];
+const REPORT_KINDS = ['user', 'job', 'review', 'message'];
 export const REPORT_REASONS = ['abuse', 'fraud', 'fake', 'discrimination', 'spam', 'other'];
 export const REPORT_STATUSES = ['open', 'actioned', 'dismissed'];
 
