@@ -44,6 +44,8 @@ export async function buildApp(ctx) {
     encodings: ['gzip'],
     globalDecompression: false,
     zlibOptions: { level: 1 },
+    // Setting up a stream costs more than compressing a page of results.
+    syncThreshold: 65_536,
   });
   await app.register(multipart, { limits: { files: 1, parts: 4, fieldSize: 1024 } });
   await serveOpenApi(app);

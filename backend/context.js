@@ -1,5 +1,6 @@
 import { openDatabase } from './database/connect.js';
 import { migrate } from './database/migrate.js';
+import { createTokenReader } from './resources/auth/sessions.js';
 import { createBackground } from './services/background.js';
 import { createBus } from './services/bus.js';
 import { createCodeSender } from './services/codes/index.js';
@@ -26,6 +27,7 @@ export async function openContext(
     codes,
     database,
     db: database.db,
+    tokenReader: createTokenReader(database),
     files: createFiles(config),
     deletionLog: createDeletionLog(config),
     bus,

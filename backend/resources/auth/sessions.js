@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { daysAfter } from '@cook/rules';
+import DataLoader from 'dataloader';
 import { emit } from '../../services/realtime.js';
 
 const SESSION_DAYS = 30;
@@ -22,21 +23,32 @@ export async function startSession(ctx, userId) {
   return token;
 }
 
-// Every request runs this, so it is a prepared statement.
-const USER_BY_TOKEN = {
-  name: 'user-by-token',
-  text: `select json_build_object(
-           'id', u.id, 'role', role, 'status', status, 'name', name, 'phone', phone, 'email', email, 'lat', lat,
-           'lng', lng, 'locality', locality, 'termsAcceptedAt', terms_accepted_at, 'signedInAt', s.created_at
-         ) as user from sessions s join users u on u.id = s.user_id where token_hash = $1`,
+// Every request runs this, so it is a prepared statement. It gives a user or null for each hash, in order.
+const USERS_BY_TOKEN = {
+  name: 'users-by-token',
+  text: `select array_to_json(array(
+           select (
+             select to_json(found) from (
+               select u.id, role, status, name, phone, email, lat, lng, locality,
+                 terms_accepted_at as "termsAcceptedAt", s.created_at as "signedInAt"
+               from sessions s join users u on u.id = s.user_id where token_hash = wanted
+             ) found
+           ) from unnest((select $1::text[])) wanted
+         )) as users`,
 };
+
+/** Requests that arrive together share one query. Nothing is cached, so an ended token stops at once. */
+export const createTokenReader = ({ requests: { pool } }) =>
+  new DataLoader(
+    async (hashes) => (await pool.query({ ...USERS_BY_TOKEN, values: [hashes] })).rows[0].users,
+    { cache: false, batchScheduleFn: setImmediate },
+  );
 
 /** The user behind a live token, with its `tokenHash` and `tokenExpiresAt`; or null. Not for use in a transaction. */
 export async function userForToken(ctx, token) {
   const tokenHash = hashOf(token);
-  const { rows } = await ctx.database.pool.query({ ...USER_BY_TOKEN, values: [tokenHash] });
-  if (!rows.length) return null;
-  const { user } = rows[0];
+  const user = await ctx.tokenReader.load(tokenHash);
+  if (!user) return null;
   const role = roleOf(ctx, user);
   const tokenExpiresAt = daysAfter(
     user.signedInAt,

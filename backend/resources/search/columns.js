@@ -74,8 +74,13 @@ export const CARD_FIELDS = [
 
 export const packCard = (card) => JSON.stringify(CARD_FIELDS.map((name) => card[name]));
 
+// V8 copies an object that has all its keys several times quicker than it adds them one by one.
+const BLANK_CARD = {
+  ...Object.fromEntries(['id', 'distanceKm', ...CARD_FIELDS].map((name) => [name, null])),
+};
+
 export function unpackCard(id, values) {
-  const card = { id };
+  const card = { ...BLANK_CARD, id };
   for (let index = 0; index < CARD_FIELDS.length; index++) card[CARD_FIELDS[index]] = values[index];
   return card;
 }

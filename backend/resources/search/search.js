@@ -89,7 +89,7 @@ export async function searchPage(ctx, query) {
   return {
     items: hits
       .slice(0, LIMITS.page)
-      .map(({ card }) => ({ ...card, distanceKm: shownDistanceKm(query, card) })),
+      .map(({ card }) => Object.assign(card, { distanceKm: shownDistanceKm(query, card) })),
     nextCursor: hits.length > LIMITS.page ? cursorAfter(hits[LIMITS.page - 1]) : null,
   };
 }
