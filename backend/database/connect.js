@@ -22,10 +22,9 @@ function withKysely(pool) {
 }
 
 function openServer(connectionString, log) {
-  function openPool(max, timeouts) {
+  function openPool(timeouts) {
     const pool = new pg.Pool({
       connectionString,
-      max,
       connectionTimeoutMillis: 5000,
       keepAlive: true,
       // A new connection has to plan the prepared statements again.
@@ -36,7 +35,7 @@ function openServer(connectionString, log) {
     // A connection that breaks is dropped from the pool, and the query that was using it fails by itself.
     return withKysely(pool.on('error', (err) => log.warn({ err }, 'A database connection broke')));
   }
-  const [requests, longWork] = [openPool(10, REQUEST_TIMEOUTS), openPool(5, NO_TIMEOUTS)];
+  const [requests, longWork] = [openPool(REQUEST_TIMEOUTS), openPool(NO_TIMEOUTS)];
   const close = () => Promise.all([requests.pool.end(), longWork.pool.end()]);
   return { requests, longWork, scrub: async () => {}, close };
 }
