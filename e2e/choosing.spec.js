@@ -1,7 +1,8 @@
 // Home, Compare and Profile Detail.
-import { picture, verify } from '../backend/test/pictures.js';
-import { button, cards, choose, expectListed, hours, review, sheet, shown, tick } from './support/finding.js';
-import { expect, expectAccessible, test } from './support/index.js';
+import { picture } from '../backend/test/pictures.js';
+import { button, sheet, visibleText } from './support/controls.js';
+import { cards, choose, expectListed, hours, review, tick } from './support/finding.js';
+import { expect, test } from './support/index.js';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const cell = (page, row, name) => page.getByTestId(`row-${row}`).getByRole('cell', { name });
@@ -24,7 +25,7 @@ test('check 11: ticking three results opens Compare, and ticking a fourth is blo
 
   await button(page, 'Back').click();
   await tick(page, 'Deepak');
-  await expect(shown(page, 'You can compare 3 at a time. Untick one first.')).toBeVisible();
+  await expect(visibleText(page, 'You can compare 3 at a time. Untick one first.')).toBeVisible();
   await expect(page.getByRole('checkbox', { name: 'Compare Deepak' })).not.toBeChecked();
   await expect(heading(page, 'Compare')).toBeHidden();
 });
@@ -124,7 +125,7 @@ test('someone who deletes their account leaves Home, and their profile is a calm
 
   await leaving.post('/me/deletion');
   await button(viewed, /^Leaving/).click();
-  await expect(shown(page, 'This profile is no longer available.')).toBeVisible();
+  await expect(visibleText(page, 'This profile is no longer available.')).toBeVisible();
   await button(page, 'Back').click();
   await expect(button(viewed, /ing, /)).toHaveText([/Staying/]);
   await expect(button(page, /^Leaving/)).toHaveCount(0);
@@ -195,7 +196,7 @@ test('a profile shows photos, rates, hours and paged reviews, and leads to an of
   const page = await open(await make.hirer(), { path: `pros/${cook.id}` });
 
   for (const text of ['Light on oil.', '₹7,500', 'Tamil', 'Mon–Wed, 7–9 am', '(21 reviews)'])
-    await expect(shown(page, text)).toBeVisible();
+    await expect(visibleText(page, text)).toBeVisible();
   await button(page, 'Photo 1 of 2').click();
   await choose(page, 'Next photo');
   await expect(heading(page, 'Photo 2 of 2')).toBeVisible();
@@ -203,7 +204,7 @@ test('a profile shows photos, rates, hours and paged reviews, and leads to an of
 
   await expect(page.getByTestId('review')).toHaveCount(20);
   await button(page, 'More reviews').click();
-  await expect(shown(page, 'Visit 1.')).toBeVisible();
+  await expect(visibleText(page, 'Visit 1.')).toBeVisible();
   await expect(button(page, 'Invite to job')).toBeInViewport();
 
   await button(page, /Make a direct offer/).click();
@@ -218,6 +219,7 @@ test('three taps lead from the results to a sent message, after which Call works
   await expect(button(page, 'Call')).toBeDisabled();
   await button(page, 'Chat').click();
   await page.getByRole('textbox', { name: 'Message' }).fill('Are you free on Monday?');
+  await expect(visibleText(page, 'Not connected')).toBeHidden();
   await button(page, 'Send').click();
   await expect
     .poll(async () => JSON.stringify(await cook.get('/conversations')))
@@ -227,42 +229,3 @@ test('three taps lead from the results to a sent message, after which Call works
   await expect(button(page, 'Invite to job')).toBeVisible();
   await expect(button(page, 'Call')).toBeEnabled();
 });
-
-for (const theme of ['light', 'dark']) {
-  test(`axe finds nothing on the finding screens (${theme})`, async ({ make, open }) => {
-    const hirer = await make.hirer();
-    const anita = await make.pro({
-      name: 'Anita',
-      rateMonthly: 7000,
-      cuisines: ['goan'],
-      availability: hours([1], '07:00', '12:00'),
-    });
-    const babu = await make.pro({ name: 'Babu', km: 4, rateMonthly: 6000 });
-    await anita.upload('gallery', await picture());
-    await verify(anita, await make.moderator());
-    await review(make, hirer, anita, 5, 'Always on time.');
-    await hirer.put(`/favourites/${anita.id}`);
-    await make.job(hirer);
-    const page = await open(hirer, { theme });
-
-    // Each is an address, something that shows it has loaded, and then buttons to tap, checking after each.
-    for (const [path, ready, ...taps] of [
-      [`pros/${anita.id}`, 'Always on time.', 'Photo 1 of 1'],
-      ['', 'Recently viewed', 'Your preferences', 'Close', 'Not sure which one you need?'],
-      ['search', 'Babu', /^Filters/, 'Close', /^Sort/, 'Close', 'Map', 'Anita'],
-      ['search?category=catering&guestCount=20&ask=true', 'Switch to Party Cook'],
-      ['search?cuisine=thai', 'Remove Thai'],
-      [`compare?ids=${anita.id},${babu.id}`, 'Experience'],
-      ['favourites', '₹7,000 a month'],
-      [`pros/${hirer.id}`, 'no longer available'],
-    ]) {
-      await page.goto(path);
-      await expect(shown(page, ready).first()).toBeVisible();
-      await expectAccessible(page);
-      for (const name of taps) {
-        await button(page, name).click();
-        if (name !== 'Close') await expectAccessible(page);
-      }
-    }
-  });
-}

@@ -1,4 +1,4 @@
-import { button, card, expectScreen, expectToast, pick, shown, tap, textbox } from './support/hiring.js';
+import { button, card, expectScreen, expectToast, pick, shown, tap, textbox } from './support/controls.js';
 import { expect, test } from './support/index.js';
 
 test('check 7: a completed hire gets four stars, and a second review is rejected', async ({ make, open }) => {

@@ -1,5 +1,5 @@
 import { istDate, weekdayOf } from '@cook/rules';
-import { button, card, expectScreen, expectToast, pick, shown, tap, textbox } from './support/hiring.js';
+import { button, card, expectScreen, expectToast, pick, shown, tap, textbox } from './support/controls.js';
 import { expect, inDays, test } from './support/index.js';
 
 const jobsOf = async (hirer) => (await hirer.get('/jobs/mine')).items;

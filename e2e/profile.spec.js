@@ -1,5 +1,6 @@
 import sharp from 'sharp';
-import { button } from './support/hiring.js';
+import { picture } from '../backend/test/pictures.js';
+import { button } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/index.js';
 
 const tick = (scope, name) => scope.getByRole('checkbox', { name, exact: true }).click();
@@ -74,6 +75,33 @@ test('a cook fills in every part of the profile and previews it in each category
       ...weekdays.map((weekday) => ({ weekday, startTime: '22:00', endTime: '02:00' })),
     ],
   });
+});
+
+test('a cook sees what the profile lacks, and a tap leads to just that part', async ({ make, open }) => {
+  const page = await open(await make.pro(), { path: 'profile' });
+  await expect(page.getByText('0 of 8 done')).toBeVisible();
+  await button(page, 'Say what you charge').click();
+  await page.getByLabel('Rate a month').fill('7.5k');
+  await save(page);
+  await expect(page.getByText('1 of 8 done')).toBeVisible();
+  await expect(button(page, 'Say what you charge')).toBeHidden();
+});
+
+test('food photos are added before the profile is first saved', async ({ make, open }) => {
+  const pro = await make.signIn();
+  await pro.put('/me', { role: 'pro', name: 'Sunita', location: make.at(), acceptedTerms: true });
+  const page = await open(pro);
+  await addPhotos(page, 'Add food photos', {
+    name: 'dal.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await picture(),
+  });
+  await expect(page.getByRole('img', { name: 'Food photo 1' })).toBeVisible();
+
+  await tick(page, 'House Cook');
+  await button(page, 'Find work').click();
+  await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();
+  expect((await pro.get('/me/profile')).gallery).toHaveLength(1);
 });
 
 test('a refused save scrolls to its first problem, and leaving asks first', async ({ make, open }) => {

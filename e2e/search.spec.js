@@ -1,15 +1,6 @@
 import { verify } from '../backend/test/pictures.js';
-import {
-  button,
-  cards,
-  choose,
-  expectListed,
-  filterBy,
-  hours,
-  review,
-  sheet,
-  shown,
-} from './support/finding.js';
+import { button, sheet, visibleText } from './support/controls.js';
+import { cards, choose, expectListed, filterBy, hours, review } from './support/finding.js';
 import { expect, inDays, test } from './support/index.js';
 
 const NOBODY = 'No one nearby yet — widen the radius.';
@@ -26,7 +17,7 @@ test('check 3: a verified cook at 4 km is absent within 2 km, and listed within 
   await page.getByRole('tab', { name: 'Search' }).click();
 
   await filterBy(page, '2 km');
-  await expect(shown(page, NOBODY)).toBeVisible();
+  await expect(visibleText(page, NOBODY)).toBeVisible();
   await expectListed(page, []);
 
   await filterBy(page, '5 km', 'Verified only');
@@ -247,7 +238,7 @@ test('four whole cards fit the screen, and each page is one request', async ({ m
   for (let number = 1; number <= 25; number++)
     await make.pro({ name: `Cook ${number}`, km: number * 0.35, ...profile });
   const page = await open(await make.hirer());
-  await expect(shown(page, 'Post your first requirement.')).toBeVisible();
+  await expect(visibleText(page, 'Post your first requirement.')).toBeVisible();
 
   const requests = [];
   page.on('request', (request) => {
@@ -265,7 +256,7 @@ test('four whole cards fit the screen, and each page is one request', async ({ m
   await page.getByTestId('results').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 1500);
-    await expect(shown(page, 'Cook 25')).toBeInViewport({ timeout: 500 });
+    await expect(visibleText(page, 'Cook 25')).toBeInViewport({ timeout: 500 });
   }).toPass();
   expect(requests).toEqual(['/search', '/search']);
 });
@@ -279,7 +270,7 @@ test('a pin on the map opens its card, and the card its profile', async ({ make,
   await button(page.getByTestId('map'), 'Far').click();
   await expectListed(page, ['Far']);
   await button(page, /^Far, /).click();
-  await expect(shown(page, 'I cook on the far side.')).toBeVisible();
+  await expect(visibleText(page, 'I cook on the far side.')).toBeVisible();
 
   await button(page, 'Back').click();
   await button(page, 'List').click();
@@ -320,8 +311,8 @@ test('after a restart, cached results show before any reply, and with no server 
   }
 
   await page.context().setOffline(true);
-  await expect(shown(page, 'Offline. Showing what was saved.')).toBeVisible();
+  await expect(visibleText(page, 'Offline. Showing what was saved.')).toBeVisible();
   await expectListed(page, ['Meena Iyer']);
   await filterBy(page, 'Chef');
-  await expect(shown(page, 'You are offline. Connect and try again.')).toBeVisible();
+  await expect(visibleText(page, 'You are offline. Connect and try again.')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { button } from './support/hiring.js';
+import { button } from './support/controls.js';
 import { expect, expectAccessible, newPhone, test } from './support/index.js';
 import { introduce, signIn } from './support/sign-up.js';
 

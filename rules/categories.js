@@ -29,7 +29,7 @@ export const CATEGORIES = {
     units: ['month', 'day'],
     jobDetails: ['workType', 'meals', 'householdSize'],
     profileDetails: ['workTypes'],
-    asks: ['workType', 'meals', 'weekdays'],
+    asks: ['workType', 'meals', 'weekdays', 'menuType'],
     filters: ['workType', 'meals'],
     compareRows: ['workTypes', 'menuTypes'],
   },

@@ -15,6 +15,12 @@ export const TIME_PRESETS = {
   night: { startTime: '21:00', endTime: '01:00' },
 };
 
+/** The name of the preset that runs between these times, if one does. */
+export const presetOf = (startTime, endTime) =>
+  Object.keys(TIME_PRESETS).find(
+    (id) => TIME_PRESETS[id].startTime === startTime && TIME_PRESETS[id].endTime === endTime,
+  );
+
 export const MEAL_PRESETS = { breakfast: 'morning', lunch: 'midday', dinner: 'evening' };
 
 const stepOf = (time) => (Number(time.slice(0, 2)) * 60 + Number(time.slice(3))) / STEP_MINUTES;

@@ -15,6 +15,12 @@ export const asciiDigits = (text) =>
 // Commas count only where Indian or Western grouping puts them: "1,5" could mean one and a half.
 const NUMBER = /^-?(\d+|\d{1,3}(,\d{2,3})*,\d{3})(\.\d+)?$/;
 
+// "7k", "7 हज़ार" and "1.5 lakh".
+const SCALES = [
+  [/(k|thousand|hazaa?r|ह(\u095b|ज\u093c?)ार)$/i, 1000],
+  [/(lakhs?|lacs?|लाख)$/i, 100_000],
+];
+
 /** The number meant by `typed`; null when it is blank, and NaN when it is not plainly one number. */
 export function readNumber(typed) {
   if (typed == null) return null;
@@ -24,7 +30,11 @@ export function readNumber(typed) {
     .trim()
     .replace(/^(₹|rs\.?|inr)\s*|\/-$/gi, '')
     .trim();
-  return NUMBER.test(bare) ? Number(bare.replace(/,/g, '')) : NaN;
+  const [word, scale] = SCALES.find(([pattern]) => pattern.test(bare)) ?? [];
+  const digits = word ? bare.replace(word, '').trim() : bare;
+  if (!NUMBER.test(digits)) return NaN;
+  const number = Number(digits.replace(/,/g, ''));
+  return scale ? Math.round(number * scale) : number;
 }
 
 /** An Indian mobile number as +91 and ten digits, or null. */

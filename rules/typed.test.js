@@ -30,8 +30,20 @@ test('an amount is the number meant', () => {
   );
 });
 
+test('thousands and lakhs may be said in words', () => {
+  const cases = {
+    '7k': 7000,
+    '₹7.5 K': 7500,
+    '८ हज़ार': 8000,
+    '8 हजार': 8000,
+    '1.1 lakh': 110_000,
+    '2 लाख': 200_000,
+  };
+  for (const [typed, number] of Object.entries(cases)) assert.equal(readNumber(typed), number);
+});
+
 test('what is not plainly one number is not guessed at', () => {
-  for (const typed of ['50-60', '1,5', '5 0', 'sixty', '1e3', '0x10', true, []])
+  for (const typed of ['50-60', '1,5', '5 0', 'sixty', 'k', '5-6k', '1e3', '0x10', true, []])
     assert.ok(Number.isNaN(readNumber(typed)));
 });
 

@@ -1,9 +1,7 @@
 import { expect } from '@playwright/test';
+import { button, sheet } from './controls.js';
 
-export const button = (within, name) => within.getByRole('button', { name, exact: typeof name === 'string' });
-export const sheet = (page) => page.getByRole('dialog').last();
 export const cards = (page) => page.getByTestId('pro-card').filter({ visible: true });
-export const shown = (page, text) => page.getByText(text).filter({ visible: true });
 export const tick = (page, name) => page.getByRole('checkbox', { name: `Compare ${name}` }).click();
 
 /** The list holds these professionals and no others, from top to bottom. */

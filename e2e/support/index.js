@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { DAY_MS } from '@cook/rules';
 import { test as base, expect } from '@playwright/test';
 import { MODERATORS, peopleOn } from '../../backend/test/remote-people.js';
 import { startServer } from '../../backend/test/server-process.js';
@@ -18,7 +20,20 @@ function* patchesOfIndia() {
 }
 const patches = patchesOfIndia();
 
+const LONGEST_TEST_MS = 5 * 60_000;
+const untilMidnightInIndia = () => DAY_MS - ((Date.now() + 5.5 * 3_600_000) % DAY_MS);
+
 export const test = base.extend({
+  /** "Today" must be one date throughout a test, so none starts in the last minutes of India's day. */
+  oneDay: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, provide) => {
+      if (untilMidnightInIndia() < LONGEST_TEST_MS) await sleep(untilMidnightInIndia() + 1000);
+      await provide();
+    },
+    { auto: true, timeout: 2 * LONGEST_TEST_MS },
+  ],
+
   /** Settings for the server. A file that sets them, with `test.use`, gets a server of its own. */
   serverSettings: [{}, { option: true, scope: 'worker' }],
 

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { pick, tap, textbox } from './hiring.js';
+import { pick, tap, textbox } from './controls.js';
 import { placeSearch } from './places.js';
 
 /** Signs in from Welcome with the code that the server prints. */

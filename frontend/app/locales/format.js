@@ -22,7 +22,8 @@ const indianNumber = new Intl.NumberFormat('en-IN');
 export const formatNumber = (number) => indianNumber.format(number);
 export const formatMoney = (amount) => `₹${formatNumber(amount)}`;
 export const formatRate = (amount, unit) => t(`common.per.${unit}`, { amount: formatMoney(amount) });
-export const formatDistance = (km) => t('common.km', { distance: km.toFixed(1) });
+// Two people in one grid cell are not in one place, so nobody is said to be 0 km away.
+export const formatDistance = (km) => t('common.km', { distance: Math.max(km, 0.1).toFixed(1) });
 export const formatYears = (count) => t('common.years', { count });
 export const formatGuests = (count) => t('common.guests', { count, number: formatNumber(count) });
 

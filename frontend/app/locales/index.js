@@ -14,9 +14,21 @@ export const translations = { en: { ...en, errors: messages.en }, hi: { ...hi, e
 
 const i18n = new I18n(translations);
 
-export const currentLanguage = () => usePreferences.getState().language;
+let borrowedLanguage = null;
+
+export const currentLanguage = () => borrowedLanguage ?? usePreferences.getState().language;
 export const useLanguage = () => usePreferences((preferences) => preferences.language);
 export const setLanguage = (language) => usePreferences.setState({ language });
+
+/** What `say` would give to a reader of `language`. */
+export function inLanguage(language, say) {
+  borrowedLanguage = language;
+  try {
+    return say();
+  } finally {
+    borrowedLanguage = null;
+  }
+}
 
 /** Call it while rendering: every screen renders again when the language changes. */
 export const t = (key, values) => i18n.t(key, { ...values, locale: currentLanguage() });

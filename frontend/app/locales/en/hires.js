@@ -1,7 +1,9 @@
 export default {
   title: 'Hires',
+  lists: { hires: 'Hires', offers: 'All offers' },
   empty: {
-    title: 'No hires yet',
+    hires: 'No hires yet',
+    offers: 'No offers yet',
     hirer: {
       message: 'Hire an applicant, or make someone an offer from their profile.',
       action: 'Find a cook',
@@ -44,7 +46,8 @@ export default {
     work: 'The work',
     rate: 'Your offer (optional)',
     listed: 'Their listed rate is %{rate}.',
-    noteExample: 'The hours, the area and the food',
+    noteExample: 'The area, the food and who is at home',
+    noDays: 'With no day chosen, it is for one day.',
     send: 'Send offer',
     sent: 'Your offer is sent to %{name}.',
     pill: { hirer: 'Offer sent', pro: 'New offer' },

@@ -5,6 +5,8 @@ export default {
   post: 'Post as a job',
   list: 'List',
   changeGuests: 'Change the guests',
+  near: 'Near %{place}',
+  nearHome: 'Search near your own location',
   sort: 'Sort',
   sorts: { distance: 'Nearest first', rating: 'Best rated', rate: 'Lowest rate', experience: 'Most years' },
   map: {
@@ -61,6 +63,7 @@ export default {
     reset: 'Clear all',
     category: 'Category',
     guestCount: 'Guests',
+    locality: 'Near',
     radiusKm: 'Distance',
     venueType: 'Venue',
     level: 'Level, at least',
@@ -68,7 +71,6 @@ export default {
     meals: 'Meals',
     serviceStyle: 'Service',
     date: 'Date',
-
     weekdays: 'Works on',
     from: 'Time of day',
     menuType: 'Menu',
@@ -83,6 +85,7 @@ export default {
     title: 'No one nearby yet — widen the radius.',
     cooks: { one: '1 cook', other: '%{count} cooks' },
     many: '%{count}+ cooks',
+    meant: 'Search for %{title}',
     widen: '%{cooks} within %{km} km',
     drop: 'Remove %{filter}: %{cooks}',
     clear: 'Search without the filters',

@@ -22,7 +22,7 @@ export default {
     rejected: 'मंज़ूर नहीं हुआ। दोबारा भेजें',
   },
   links: {
-    hires: 'मुझे मिले काम',
+    hires: 'मेरे पक्के काम',
     id: 'पहचान की जाँच',
     location: 'मेरी जगह',
     support: 'सहायता',

@@ -7,11 +7,10 @@ import { formatDate, formatPhone } from '../../locales/format';
 import { goTo } from '../../navigation/goTo';
 import { MoveButton, question } from '../jobs/MoveButton';
 import { Actions, canReopen, ChatButton, nameOf, Status } from '../jobs/parts';
+import { toParams } from '../search/filters';
 import { otherSide, Terms } from './Terms';
 
 const leavingCompletes = (hire, role) => statusAfterCancel(hire, role, Date.now()) === 'completed';
-
-const given = (params) => Object.fromEntries(Object.entries(params).filter(([, value]) => value !== null));
 
 /** How the hire ended, and what the other side should know of it. */
 function Ending({ hire, role, person }) {
@@ -91,11 +90,10 @@ function ActiveMoves({ hire, role, name }) {
 
 /** What a hirer can do once the hire is over. */
 function NextSteps({ hire }) {
-  const { id, proId, jobId, job, category, guestCount, rate, rateUnit } = hire;
+  const { id, proId, jobId, job, category, guestCount, weekdays, startTime, endTime, rate, rateUnit } = hire;
+  const work = { category, guestCount, weekdays, startTime, endTime };
   const reopens = hire.status === 'cancelled' && job && canReopen({ ...job, startDate: hire.startDate });
-  const sameJob = jobId
-    ? { copyOf: jobId }
-    : given({ category, guestCount, budget: rate, budgetUnit: rateUnit });
+  const sameJob = jobId ? { copyOf: jobId } : toParams({ ...work, budget: rate, budgetUnit: rateUnit });
 
   return (
     <>
@@ -121,7 +119,7 @@ function NextSteps({ hire }) {
           <Button
             variant="link"
             label={t('hires.again')}
-            onPress={() => goTo('Offer', given({ proId, category, guestCount, rate, rateUnit }))}
+            onPress={() => goTo('Offer', toParams({ ...work, proId, rate, rateUnit }))}
           />
         ) : null}
         <Button variant="link" label={t('jobs.postAgain')} onPress={() => goTo('JobForm', sameJob)} />

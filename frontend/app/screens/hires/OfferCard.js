@@ -1,10 +1,10 @@
 import { Card, StatusPill, Text } from '../../components';
 import { t } from '../../locales';
 import { MoveButton, question } from '../jobs/MoveButton';
-import { Actions, ChatButton, nameOf } from '../jobs/parts';
+import { Actions, ChatButton, nameOf, Status } from '../jobs/parts';
 import { otherSide, Terms } from './Terms';
 
-/** An offer that waits for the professional's answer. */
+/** An offer, with its answers while it waits for one. */
 export function OfferCard({ offer, role }) {
   const person = otherSide(offer, role);
   const name = nameOf(person);
@@ -22,7 +22,13 @@ export function OfferCard({ offer, role }) {
       testID="offer-card"
       variant="result"
       title={name}
-      aside={<StatusPill tone="amber" label={t(`hires.offer.pill.${role}`)} />}
+      aside={
+        offer.status === 'open' ? (
+          <StatusPill tone="amber" label={t(`hires.offer.pill.${role}`)} />
+        ) : (
+          <Status onBand status={offer.status} />
+        )
+      }
     >
       <Terms deal={offer} person={person} />
       {offer.note ? <Text>{offer.note}</Text> : null}

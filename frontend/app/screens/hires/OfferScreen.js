@@ -3,10 +3,12 @@ import {
   guestProblem,
   isEvent,
   LIMITS,
+  MEAL_PRESETS,
   offerFields,
   offerInput,
   rateFor,
   readNumber,
+  TIME_PRESETS,
 } from '@cook/rules';
 import { api, useApiQuery, useMe } from '../../api';
 import {
@@ -27,25 +29,42 @@ import { t, termOptions } from '../../locales';
 import { formatRate } from '../../locales/format';
 import { AmountField } from '../jobs/AmountField';
 import { ComingDateField } from '../jobs/dates';
-import { readFields } from '../jobs/form/draft';
+import { readFields, startDateOf } from '../jobs/form/draft';
+import { DaysField, HoursField, hoursOf, MONDAY_TO_SATURDAY } from '../jobs/hours';
 import { LoadedScreen } from '../jobs/LoadedScreen';
 import { whyNotFit } from '../jobs/misfitText';
+import { jobFromSearch, placeOf, readFilters } from '../search/filters';
 
 /** A link's params may hold the terms of an earlier hire, or what a search asked for. */
 function startingTerms(pro, params) {
-  const { category, ...given } = readFields(offerFields, { startDate: params.date, ...params });
-  return { ...given, category: pro.categories.includes(category) ? category : pro.categories[0] };
+  const search = readFilters(params);
+  const mealTime = search.meals?.length === 1 && TIME_PRESETS[MEAL_PRESETS[search.meals[0]]];
+  const { category, ...given } = readFields(offerFields, {
+    ...jobFromSearch(search),
+    ...mealTime,
+    ...params,
+  });
+  return {
+    weekdays: MONDAY_TO_SATURDAY,
+    startDate: null,
+    ...given,
+    category: pro.categories.includes(category) ? category : pro.categories[0],
+  };
 }
 
-// Only an event's menu is asked for, so one left over from an event stays behind.
-const withoutStrayMenu = (offer) => (isEvent(offer.category) ? offer : { ...offer, menuType: null });
+/** An event has a menu and one date; regular work has days, and starts tomorrow unless told otherwise. */
+function offerFrom(draft) {
+  const recurring = !isEvent(draft.category);
+  const unasked = recurring ? { menuType: null } : { weekdays: [] };
+  return { ...draft, ...unasked, startDate: startDateOf({ ...draft, recurring }) || null };
+}
 
 function OfferForm({ pro, params, onSent }) {
   const { location } = useMe();
   const form = useAppForm({
     schema: offerInput,
     defaultValues: startingTerms(pro, params),
-    prepare: withoutStrayMenu,
+    prepare: offerFrom,
     send: (offer) => api.post('/offers', offer),
     onSuccess: () => {
       toast(t('hires.offer.sent', { name: pro.name }));
@@ -86,10 +105,20 @@ function OfferForm({ pro, params, onSent }) {
         />
         {isEvent(category) ? <DetailField detail="menuType" {...form.field('menuType')} /> : null}
         {why ? <Notice text={why} /> : null}
+        {isEvent(category) ? null : (
+          <DaysField
+            label={t('jobs.when.days')}
+            hint={form.values.weekdays.length ? undefined : t('hires.offer.noDays')}
+            {...form.field('weekdays')}
+          />
+        )}
         <ComingDateField
           label={t(isEvent(category) ? 'jobs.when.date' : 'jobs.when.starts')}
-          {...form.field('startDate')}
+          error={form.field('startDate').error}
+          value={offerFrom(form.values).startDate}
+          onChange={(date) => form.set('startDate', date ?? '')}
         />
+        <HoursField {...hoursOf(form)} />
       </Card>
       <Card icon="tag" title={t('jobs.form.pay')}>
         <AmountField
@@ -97,7 +126,7 @@ function OfferForm({ pro, params, onSent }) {
           hint={listed && t('hires.offer.listed', { rate: formatRate(listed.amount, listed.unit) })}
           category={category}
           guestCount={guestCount}
-          place={location}
+          place={placeOf(readFilters(params), location)}
           amount={form.field('rate')}
           unit={form.field('rateUnit')}
         />

@@ -1,9 +1,8 @@
-import { CATEGORIES } from '@cook/rules';
 import { View } from 'react-native';
 import { Avatar, Text } from '../../components';
 import { t, term } from '../../locales';
 import { formatDate, formatRate, joinFacts } from '../../locales/format';
-import { formatWork } from '../../locales/jobText';
+import { formatWhen, formatWork } from '../../locales/jobText';
 import { nameOf } from '../jobs/parts';
 
 /** The other side of an offer or a hire. */
@@ -12,8 +11,7 @@ export const otherSide = (deal, role) => (role === 'hirer' ? deal.pro : deal.hir
 /** What an offer or a hire is for, beside the picture of `person`. */
 export function Terms({ deal, person }) {
   const { job, rate, rateUnit, menuType } = deal;
-  const isRegular = job?.recurring ?? CATEGORIES[deal.category].recurring;
-  const date = formatDate(deal.startDate);
+  const recurring = deal.weekdays.length > 0;
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1 gap-0.5">
@@ -22,7 +20,8 @@ export function Terms({ deal, person }) {
           {joinFacts(
             job && formatWork(deal),
             menuType && term('menu', menuType),
-            isRegular ? t('jobs.startsOn', { date }) : date,
+            formatWhen({ ...deal, recurring }),
+            recurring && t('jobs.startsOn', { date: formatDate(deal.startDate) }),
           )}
         </Text>
         {rate ? <Text>{formatRate(rate, rateUnit)}</Text> : null}

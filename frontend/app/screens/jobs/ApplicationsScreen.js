@@ -10,6 +10,7 @@ import { goTo } from '../../navigation/goTo';
 import { outcomeOf, WithdrawButton } from './application';
 import { OffersNotice } from './OffersNotice';
 import { Actions, ChatButton, HiresButton, nameOf, Status } from './parts';
+import { titleOf } from './title';
 
 function OwnApplication({ application }) {
   const { job, status, quotedRate, quotedUnit } = application;
@@ -17,7 +18,7 @@ function OwnApplication({ application }) {
     <Card
       testID="application-card"
       variant="result"
-      title={job?.title ?? term('category', application.category)}
+      title={job ? titleOf(job) : term('category', application.category)}
       aside={<Status onBand status={status} />}
     >
       <View className="gap-0.5">

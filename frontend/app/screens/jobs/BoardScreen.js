@@ -11,6 +11,7 @@ import { BoardFilters, WIDEST_KM } from './BoardFilters';
 import { JobCard, TagRow } from './JobCard';
 import { OffersNotice } from './OffersNotice';
 import { nameOf, ScheduleTag, Status } from './parts';
+import { titleOf } from './title';
 
 const openJob = ({ id }) => goTo('JobDetail', { id });
 
@@ -45,7 +46,7 @@ function Invitations({ jobs }) {
         <Row
           key={job.id}
           divider={index > 0}
-          title={job.title}
+          title={titleOf(job)}
           subtitle={joinFacts(nameOf(job.hirer), formatWhen(job), formatDistance(job.distanceKm))}
           onPress={() => openJob(job)}
         />

@@ -11,7 +11,8 @@ export function InviteButton({ job, pro, onDone, ...button }) {
       onDone?.();
     },
   });
-  if (inviting.isSuccess) return <Tag icon="check" label={t('jobs.invite.sent')} />;
+  if (inviting.isSuccess || job.invitedIds?.includes(pro.id))
+    return <Tag icon="check" label={t('jobs.invite.sent')} />;
 
   return (
     <Button

@@ -3,6 +3,7 @@ import { useMyJobs } from '../../api/jobs';
 import { Button, EmptyState, Notice, PagedList, Screen, Text } from '../../components';
 import { t } from '../../locales';
 import { goTo } from '../../navigation/goTo';
+import { changeFilters, jobFromSearch, readFilters, toParams } from '../search/filters';
 import { InviteButton } from './InviteButton';
 import { JobCard } from './JobCard';
 import { LoadedScreen } from './LoadedScreen';
@@ -10,7 +11,8 @@ import { whyNotFit } from './misfitText';
 
 function Invite({ pro, jobs, wanted, onDone }) {
   const { id: proId, name, categories } = pro;
-  const category = categories.includes(wanted) ? wanted : categories[0];
+  const category = categories.includes(wanted.category) ? wanted.category : categories[0];
+  const search = changeFilters(wanted, { category });
 
   const footer = (
     <>
@@ -18,13 +20,13 @@ function Invite({ pro, jobs, wanted, onDone }) {
         variant={jobs.data?.items.length ? 'secondary' : 'primary'}
         icon="plus"
         label={t('jobs.invite.postOne')}
-        onPress={() => goTo('JobForm', { category, inviteId: proId })}
+        onPress={() => goTo('JobForm', { ...jobFromSearch(search), inviteId: proId })}
       />
       <Button
         variant="secondary"
         icon="paper-airplane"
         label={t('hires.offer.make')}
-        onPress={() => goTo('Offer', { proId, category })}
+        onPress={() => goTo('Offer', toParams({ ...search, proId }))}
       />
     </>
   );
@@ -56,8 +58,9 @@ function Invite({ pro, jobs, wanted, onDone }) {
   );
 }
 
+/** Its params are `proId`, and the filters of the search that found them. */
 export function InviteScreen({ route, navigation }) {
-  const { proId, category } = route.params;
+  const { proId } = route.params;
   const jobs = useMyJobs();
   return (
     <LoadedScreen title={t('jobs.invite.title')} query={useApiQuery(`/pros/${proId}`)}>
@@ -65,7 +68,7 @@ export function InviteScreen({ route, navigation }) {
         <Invite
           pro={pro}
           jobs={jobs}
-          wanted={category}
+          wanted={readFilters(route.params)}
           onDone={() => navigation.isFocused() && navigation.goBack()}
         />
       )}

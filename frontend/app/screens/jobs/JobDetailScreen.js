@@ -14,6 +14,7 @@ import { detailsOf, JobDetails, JobFacts } from './JobFacts';
 import { LoadedScreen } from './LoadedScreen';
 import { misfitText } from './misfitText';
 import { Actions, ChatButton, nameOf, ScheduleTag } from './parts';
+import { titleOf } from './title';
 
 const OUTCOME_TONES = { applied: 'blue', shortlisted: 'blue', hired: 'green' };
 
@@ -47,7 +48,7 @@ function Standing({ job }) {
 function Summary({ job }) {
   const { hirer } = job;
   return (
-    <Card variant="result" title={job.title}>
+    <Card variant="result" title={titleOf(job)}>
       <View className="flex-row items-center gap-3">
         <Avatar size="small" name={nameOf(hirer)} url={hirer.avatarUrl} />
         <View className="flex-1">

@@ -8,6 +8,7 @@ import { goTo } from '../../navigation/goTo';
 import { JobDetails, JobFacts } from './JobFacts';
 import { MoveButton, question } from './MoveButton';
 import { canReopen, Status } from './parts';
+import { titleOf } from './title';
 
 /** The job above its applicants, with all that its hirer can do to it. */
 export function OwnJobCard({ job }) {
@@ -28,7 +29,7 @@ export function OwnJobCard({ job }) {
       <View className="gap-0.5 px-3.5 pt-3">
         <View className="flex-row items-start gap-2">
           <Text variant="label" grow>
-            {job.title}
+            {titleOf(job)}
           </Text>
           <Status status={status} />
         </View>
@@ -55,7 +56,7 @@ export function OwnJobCard({ job }) {
           onDone={() => goTo('MyJobs')}
         />
       </View>
-      <Sheet open={reading} onClose={() => setReading(false)} title={job.title}>
+      <Sheet open={reading} onClose={() => setReading(false)} title={titleOf(job)}>
         <JobFacts job={job} />
         <JobDetails job={job} />
       </Sheet>

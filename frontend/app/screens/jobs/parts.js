@@ -13,6 +13,7 @@ const STATUS_TONES = {
   applied: 'blue',
   shortlisted: 'amber',
   hired: 'green',
+  accepted: 'green',
   declined: 'grey',
   withdrawn: 'grey',
   active: 'blue',

@@ -15,6 +15,7 @@ const applicants = screenOf('Applicants', 'jobId', 'MyJobs');
 const job = screenOf('JobDetail', 'jobId', 'Board');
 const thread = screenOf('Conversation', 'conversationId', 'Chats');
 const hires = screen('Hires');
+const offers = () => ['Hires', { list: 'offers' }];
 
 export const SUBJECTS = {
   'application.new': { icon: 'person-add', opens: applicants },
@@ -29,8 +30,8 @@ export const SUBJECTS = {
   'job.removed': { icon: 'alert', opens: screen('MyJobs') },
   'offer.new': { icon: 'briefcase', opens: hires },
   'offer.accepted': { icon: 'check-circle', opens: hires },
-  'offer.declined': { icon: 'x-circle', opens: hires },
-  'offer.withdrawn': { icon: 'undo', opens: hires },
+  'offer.declined': { icon: 'x-circle', opens: offers },
+  'offer.withdrawn': { icon: 'undo', opens: offers },
   'hire.completed': { icon: 'check-circle', opens: hires },
   'hire.cancelled': { icon: 'x-circle', opens: hires },
   'review.new': { icon: 'star', opens: hires },

@@ -7,11 +7,12 @@ import { Avatar, Button, Card, confirm, IconButton, PicturePicker, Text } from '
 import { useAction } from '../../forms';
 import { t } from '../../locales';
 
-function AddPictures({ kind, limit, label }) {
+function AddPictures({ kind, limit, label, onAdded }) {
   const [picking, setPicking] = useState(false);
   const upload = useAction(async (files) => {
     for (const file of files) {
-      await uploadFile(kind, file);
+      const picture = await uploadFile(kind, file);
+      onAdded?.(picture);
       // Each shows as it arrives, and stays if a later one fails.
       refreshAll();
     }
@@ -32,8 +33,11 @@ function AddPictures({ kind, limit, label }) {
   );
 }
 
-function useRemovePicture() {
-  const removal = useAction((url) => api.delete(url.split('?')[0]));
+function useRemovePicture(onRemoved) {
+  const removal = useAction(async (url) => {
+    await api.delete(url.split('?')[0]);
+    onRemoved(url);
+  });
   return async (url) => {
     if (
       await confirm({
@@ -46,7 +50,7 @@ function useRemovePicture() {
   };
 }
 
-function Gallery({ pictures, onRemove }) {
+function Gallery({ pictures, onAdded, onRemove }) {
   const room = LIMITS.gallery - pictures.length;
   return (
     <>
@@ -74,14 +78,20 @@ function Gallery({ pictures, onRemove }) {
           ))}
         </View>
       ) : null}
-      {room > 0 ? <AddPictures kind="gallery" limit={room} label={t('profile.photos.addGallery')} /> : null}
+      {room > 0 ? (
+        <AddPictures kind="gallery" limit={room} label={t('profile.photos.addGallery')} onAdded={onAdded} />
+      ) : null}
     </>
   );
 }
 
 export function PhotosCard({ profile }) {
   const { name, avatarUrl } = useMe();
-  const remove = useRemovePicture();
+  // During sign-up there is no profile yet to list the gallery.
+  const [added, setAdded] = useState([]);
+  const remove = useRemovePicture((url) =>
+    setAdded((pictures) => pictures.filter((kept) => kept.url !== url)),
+  );
 
   return (
     <Card icon="image" title={t('profile.photos.title')}>
@@ -98,7 +108,11 @@ export function PhotosCard({ profile }) {
           ) : null}
         </View>
       </View>
-      {profile ? <Gallery pictures={profile.gallery} onRemove={remove} /> : null}
+      <Gallery
+        pictures={profile?.gallery ?? added}
+        onAdded={(picture) => setAdded((pictures) => [...pictures, picture])}
+        onRemove={remove}
+      />
       <Text variant="small">{t('profile.photos.note')}</Text>
     </Card>
   );

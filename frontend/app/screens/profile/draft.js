@@ -1,5 +1,5 @@
 // The editor's own shape of a profile. A shift is one pair of times with all the days that have it.
-import { foreignTo, RATE_FIELDS, TIME_PRESETS } from '@cook/rules';
+import { foreignTo, presetOf, RATE_FIELDS } from '@cook/rules';
 
 const BLANK = {
   categories: [],
@@ -27,7 +27,7 @@ function shiftsOf(availability) {
   for (const { weekday, startTime, endTime } of availability) {
     const times = { startTime, endTime };
     const shift = shifts.find((other) => sameTimes(other, times));
-    const preset = Object.keys(TIME_PRESETS).find((id) => sameTimes(TIME_PRESETS[id], times)) ?? null;
+    const preset = presetOf(startTime, endTime) ?? null;
     if (shift) shift.weekdays.push(weekday);
     else shifts.push({ ...times, preset, weekdays: [weekday] });
   }

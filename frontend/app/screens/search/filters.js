@@ -1,5 +1,14 @@
 // A search's filters live in its screen's params, so that a link, a tile or a recent search can set them all.
-import { CATEGORIES, foreignTo, isEvent, searchCategory, searchQuery, TIME_PRESETS } from '@cook/rules';
+import {
+  CATEGORIES,
+  defaultEndTime,
+  foreignTo,
+  isEvent,
+  jobFields,
+  presetOf,
+  searchCategory,
+  searchQuery,
+} from '@cook/rules';
 import { detailText } from '../../components';
 import { t, term } from '../../locales';
 import { formatDate, formatGuests, formatTimeRange, formatWeekdays, joinFacts } from '../../locales/format';
@@ -7,23 +16,18 @@ import { today } from '../jobs/dates';
 
 const DEFAULT_RADIUS_KM = 10;
 
-/** The name of the preset that runs between these times, if one does. */
-export const presetOf = (startTime, endTime) =>
-  Object.keys(TIME_PRESETS).find(
-    (id) => TIME_PRESETS[id].startTime === startTime && TIME_PRESETS[id].endTime === endTime,
-  );
-
 export function timeText(startTime, endTime) {
   const preset = presetOf(startTime, endTime);
-  return preset ? term('time', preset) : formatTimeRange(startTime, endTime);
+  return preset ? term('time', preset) : formatTimeRange(startTime, endTime ?? defaultEndTime(startTime));
 }
 
 const detail = (name) => (value) => detailText(name, value);
 
-/** Each filter's value in words, in the order in which filters are listed. `from` stands for `to` as well. */
+/** Each filter's value in words, in the order in which filters are listed. */
 const WORDS = {
   category: (id) => term('category', id),
   guestCount: formatGuests,
+  locality: (place) => t('search.near', { place }),
   radiusKm: (distance) => t('common.km', { distance }),
   q: (text) => `“${text}”`,
   venueType: detail('venueType'),
@@ -41,7 +45,12 @@ const WORDS = {
   verifiedOnly: () => t('search.filters.verified'),
 };
 
-export const FILTER_NAMES = Object.keys(WORDS);
+const FILTER_NAMES = Object.keys(WORDS);
+
+/** Params that belong to another filter. A `locality` is a venue, searched around in place of the hirer's location. */
+const PART_OF = { to: 'from', lat: 'locality', lng: 'locality' };
+
+const PARAM_RULES = { ...searchQuery.out.shape, locality: jobFields.shape.locality };
 
 /** Filters that would contradict each other: setting one clears the other. */
 const RIVALS = { date: 'weekdays', weekdays: 'date', from: 'meals', meals: 'from' };
@@ -54,14 +63,17 @@ export function changeFilters(filters, changes) {
   const next = onlySet({ ...filters, ...changes });
   for (const name of Object.keys(onlySet(changes))) delete next[RIVALS[name]];
   for (const name of foreignTo([next.category], 'filters')) delete next[name];
-  if (!next.from) delete next.to;
+  if (!next.lat || !next.lng) delete next.locality;
+  for (const [part, name] of Object.entries(PART_OF)) if (!next[name]) delete next[part];
   return { radiusKm: DEFAULT_RADIUS_KM, ...next };
 }
 
 /** The filters in a screen's params. One that cannot be read, or a date that has passed, is left out. */
 export function readFilters(params = {}) {
-  const read = (name) => searchQuery.out.shape[name].safeParse(params[name]).data;
-  const filters = Object.fromEntries([...FILTER_NAMES, 'to'].map((name) => [name, read(name)]));
+  const read = (name) => PARAM_RULES[name].safeParse(params[name]).data;
+  const filters = Object.fromEntries(
+    [...FILTER_NAMES, ...Object.keys(PART_OF)].map((name) => [name, read(name)]),
+  );
   if (!Number.isInteger(filters.guestCount)) filters.guestCount = null;
   if (filters.date < today()) filters.date = null;
   return changeFilters(filters, { category: searchCategory(filters) });
@@ -79,17 +91,25 @@ export const activeFilters = (filters) => FILTER_NAMES.filter((name) => name in 
 export const describeSearch = (filters) =>
   joinFacts(...activeFilters(filters).map((name) => filterText(name, filters)));
 
+/** The point that a search is around: its venue, or else `home`. */
+export const placeOf = ({ locality, lat, lng }, home) => (locality ? { locality, lat, lng } : home);
+
+/** The query that measures distances from a search's venue, if it has one. */
+export const originOf = ({ lat, lng }) => (lat ? { lat, lng } : undefined);
+
 /** What the category's tile asks for first. */
 export const askedFilters = ({ category }) => CATEGORIES[category]?.asks ?? [];
 
 /** The job form's fields that a search already answers. */
 export function jobFromSearch(filters) {
-  const { category, cuisine, date, from, to, weekdays, menuType, guestCount } = filters;
+  const { category, cuisine, date, from, to, weekdays, menuType, guestCount, locality } = filters;
   const details = (CATEGORIES[category]?.jobDetails ?? []).map((name) => [name, filters[name]]);
   return onlySet({
     category,
     guestCount,
     menuType,
+    locality,
+    ...originOf(filters),
     cuisines: cuisine && [cuisine],
     startDate: date,
     weekdays: isEvent(category) ? null : weekdays,

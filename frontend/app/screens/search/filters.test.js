@@ -2,7 +2,7 @@ import { CATEGORY_IDS, jobFields, MEALS, searchQuery, TIME_PRESETS, validate } f
 import * as fc from 'fast-check';
 import { PLACE } from '../../../test/people';
 import { changeFilters, describeSearch, jobFromSearch, readFilters, toParams } from './filters';
-import { cuisinesLike, searchText } from './results/cuisineWords';
+import { cuisinesLike, filtersLike, searchText } from './results/typedWords';
 
 const MORNING = { from: '06:00', to: '10:00' };
 
@@ -95,4 +95,22 @@ test('the start of any word of a cuisine offers it, in either language', () => {
   expect(cuisinesLike('indi')).toEqual(['north_indian', 'south_indian']);
   expect(cuisinesLike('राज')).toEqual(['rajasthani']);
   expect(cuisinesLike('p')).toEqual([]);
+});
+
+test.each([
+  ['pure vegetarian', ['Menu: Veg']],
+  ['non veg', ['Menu: Non-veg']],
+  ['शाकाहारी खाना', ['Menu: Veg']],
+  ['south indain', ['Cuisine: South Indian']],
+  ['caterer', ['Category: Catering']],
+  ['Sunita', []],
+])('"%s" offers the filters %j', (typed, names) => {
+  expect(filtersLike(typed).map(({ name }) => name)).toEqual(names);
+});
+
+test('a venue needs its name and its point, and becomes the place of the job', () => {
+  const venue = { locality: 'Whitefield', lat: 12.97, lng: 77.75 };
+  expect(jobFromSearch(readFilters(toParams(venue)))).toEqual(venue);
+  for (const missing of Object.keys(venue))
+    expect(readFilters({ ...venue, [missing]: '' })).toEqual({ radiusKm: 10 });
 });

@@ -1,34 +1,8 @@
 // What the job form holds while it is being filled, and how that becomes a job.
-import { CATEGORIES, categoryForNeed, dateAfter, jobFields, readNumber, unusedJobFields } from '@cook/rules';
-import { detailText } from '../../../components';
-import { t, term } from '../../../locales';
-import { formatGuests } from '../../../locales/format';
+import { CATEGORIES, categoryForNeed, dateAfter, jobFields } from '@cook/rules';
 import { today } from '../dates';
-
-const MONDAY_TO_SATURDAY = [1, 2, 3, 4, 5, 6];
-
-/** The detail that says most about a job, for its title: the first of these that it has. */
-const TITLE_DETAILS = ['venueType', 'meals', 'workType', 'occasion'];
-
-function titleDetail(job) {
-  const detail = TITLE_DETAILS.find((name) => job[name]?.length && job[name] !== 'other');
-  return detail && detailText(detail, job[detail]);
-}
-
-/** "Sous chef: Café", "House Cook: Breakfast, Lunch" or "Party Cook for 40 guests: Birthday". */
-export function proposeTitle(draft) {
-  const unused = unusedJobFields(draft);
-  const job = Object.fromEntries(Object.entries(draft).filter(([name]) => !unused.includes(name)));
-  const role = job.level ? term('level', job.level) : term('category', job.category);
-  const guests = readNumber(job.guestCount);
-  const wanted =
-    Number.isInteger(guests) && guests > 0
-      ? t('jobs.form.titleFor', { role, guests: formatGuests(guests) })
-      : role;
-  const detail = titleDetail(job);
-  if (detail) return `${wanted}: ${detail}`;
-  return wanted === role ? t('jobs.form.titleWanted', { role }) : wanted;
-}
+import { MONDAY_TO_SATURDAY } from '../hours';
+import { hasProposedTitle, proposeTitle } from '../title';
 
 /** The fields of `schema` that `source` gives a good value. It may be a link's params, which are text. */
 export function readFields(schema, source) {
@@ -51,7 +25,7 @@ export function draftFrom(source, me) {
     weekdays: given.weekdays?.length ? given.weekdays : MONDAY_TO_SATURDAY,
     location: locality && lat && lng ? { lat, lng, locality } : me.location,
   };
-  return { ...draft, title: given.title && given.title !== proposeTitle(draft) ? given.title : null };
+  return { ...draft, title: given.title && !hasProposedTitle(draft) ? given.title : null };
 }
 
 /** Regular work usually starts tomorrow. An event has no usual date. */

@@ -1,19 +1,12 @@
 import { CATEGORIES, CATEGORY_IDS, CUISINES, LIMITS } from '@cook/rules';
-import {
-  Card,
-  ChipGroup,
-  DetailField,
-  GuestsField,
-  Input,
-  TextArea,
-  WeekdayPicker,
-} from '../../../components';
+import { Card, ChipGroup, DetailField, GuestsField, Input, TextArea } from '../../../components';
 import { t, term, termOptions } from '../../../locales';
 import { LocationField } from '../../place/LocationField';
 import { AmountField } from '../AmountField';
 import { ComingDateField } from '../dates';
-import { changeCategory, changeRecurring, proposeTitle, startDateOf } from './draft';
-import { TimesField } from './TimesField';
+import { DaysField, HoursField, hoursOf } from '../hours';
+import { proposeTitle } from '../title';
+import { changeCategory, changeRecurring, startDateOf } from './draft';
 
 function WhoCard({ form }) {
   const { category } = form.values;
@@ -70,7 +63,7 @@ function WhenCard({ form }) {
         onChange={(next) => changeRecurring(form, next)}
       />
       {recurring ? (
-        <WeekdayPicker
+        <DaysField
           label={t('jobs.when.days')}
           hint={weekdays.length ? undefined : t('jobs.when.noDays')}
           {...form.field('weekdays')}
@@ -82,7 +75,7 @@ function WhenCard({ form }) {
         value={startDateOf(form.values)}
         onChange={(date) => form.set('startDate', date ?? '')}
       />
-      <TimesField start={form.field('startTime')} end={form.field('endTime')} />
+      <HoursField {...hoursOf(form)} />
       <LocationField hint={t('jobs.form.placeHint')} {...form.field('location')} error={placeError} />
     </Card>
   );

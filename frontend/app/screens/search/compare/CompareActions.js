@@ -28,19 +28,19 @@ function HireButton({ job, applicant }) {
   );
 }
 
-function InviteButton({ pro, category }) {
+function InviteButton({ pro, wanted }) {
   return (
     <Button
       size="small"
       label={t('search.compare.invite')}
       name={t('search.compare.inviteName', { name: pro.name })}
-      onPress={() => goTo('Invite', toParams({ proId: pro.id, category }))}
+      onPress={() => goTo('Invite', toParams({ ...wanted, proId: pro.id }))}
     />
   );
 }
 
 /** Under each column: chat, and either hire an applicant or invite anyone else. */
-export function CompareActions({ pros, need: { job, applications, category } }) {
+export function CompareActions({ pros, need: { job, applications, category, filters } }) {
   return (
     <View className="flex-row gap-2">
       {pros.map((pro) => (
@@ -55,7 +55,7 @@ export function CompareActions({ pros, need: { job, applications, category } }) 
           {applications?.[pro.id] ? (
             <HireButton job={job} applicant={applications[pro.id]} />
           ) : (
-            <InviteButton pro={pro} category={category} />
+            <InviteButton pro={pro} wanted={{ ...filters, category }} />
           )}
         </View>
       ))}

@@ -3,6 +3,7 @@ import { useApiQuery } from '../../../api';
 import { EmptyState, hasData, Notice, QueryState, Screen } from '../../../components';
 import { t, term } from '../../../locales';
 import { goTo } from '../../../navigation/goTo';
+import { titleOf } from '../../jobs/title';
 import { toParams } from '../filters';
 import { CompareActions } from './CompareActions';
 import { CompareHead, CompareRows } from './CompareTable';
@@ -16,12 +17,12 @@ const sharedCategory = (pros) => CATEGORY_IDS.find((id) => pros.every((pro) => p
 function Comparison({ pros, missing, need: wanted }) {
   const need = { ...wanted, category: wanted.category ?? sharedCategory(pros) };
   const { category, guestCount } = need;
-  const open = ({ id }) => goTo('ProDetail', toParams({ id, category, guestCount }));
+  const open = ({ id }) => goTo('ProDetail', toParams({ ...need.filters, id, category, guestCount }));
 
   return (
     <Screen
       title={t('search.compare.title')}
-      subtitle={need.job?.title ?? (category && term('category', category))}
+      subtitle={need.job ? titleOf(need.job) : category && term('category', category)}
       header={<CompareHead pros={pros} onOpen={open} />}
       footer={<CompareActions pros={pros} need={need} />}
     >
@@ -35,10 +36,9 @@ function Comparison({ pros, missing, need: wanted }) {
 export function CompareScreen({ route: { params = {} } }) {
   const ids = readIds(params.ids);
   const { need, jobQuery } = useNeed(params, ids);
-  // For a job, distances are from the job.
   const query = useApiQuery(
     '/pros',
-    { ids: ids.join(','), lat: need?.job?.lat, lng: need?.job?.lng },
+    { ids: ids.join(','), ...need?.origin },
     { enabled: Boolean(need) && ids.length > 0 },
   );
 

@@ -51,7 +51,10 @@ const ROWS = {
       money(eventEstimate(quotes?.[pro.id] ?? rateFor(pro, category), guestCount)),
   },
   distance: {
-    cell: ({ distanceKm }) => ({ text: formatDistance(distanceKm), merit: -distanceKm.toFixed(1) }),
+    cell: ({ distanceKm }) => ({
+      text: formatDistance(distanceKm),
+      merit: -Math.max(distanceKm, 0.1).toFixed(1),
+    }),
   },
   free: { when: (need) => need.windows.length > 0, cell: freeCell },
   days: { when: (need) => need.windows.length === 0, cell: (pro) => ({ text: workingDays(pro) }) },

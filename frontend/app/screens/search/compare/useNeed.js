@@ -2,7 +2,7 @@ import { jobWindows, searchWindows } from '@cook/rules';
 import { useEffect } from 'react';
 import { useApiQuery, useMe, usePagedQuery } from '../../../api';
 import { formatWhen } from '../../../locales/jobText';
-import { filterText, readFilters } from '../filters';
+import { filterText, originOf, readFilters } from '../filters';
 
 const TIME_FILTERS = ['date', 'weekdays', 'from', 'meals'];
 
@@ -29,6 +29,7 @@ function jobNeed(job, applications) {
   return {
     job,
     applications,
+    origin: originOf(job),
     category,
     guestCount,
     quotes: Object.fromEntries(quotes),
@@ -48,6 +49,8 @@ function searchNeed(filters, preferences) {
   return {
     category: filters.category,
     guestCount: filters.guestCount,
+    filters,
+    origin: originOf(filters),
     windows: searchWindows(times),
     when: when.join(', '),
   };

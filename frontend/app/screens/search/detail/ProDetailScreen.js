@@ -7,7 +7,7 @@ import { useAction } from '../../../forms';
 import { t } from '../../../locales';
 import { goTo } from '../../../navigation/goTo';
 import { CallButton } from '../../chat/CallButton';
-import { readFilters, toParams } from '../filters';
+import { changeFilters, originOf, readFilters, toParams } from '../filters';
 import { recentlyViewed } from '../recent';
 import { About } from './About';
 import { Gallery } from './Gallery';
@@ -20,7 +20,10 @@ function FavouriteButton({ pro }) {
     (keep) => api[keep ? 'put' : 'delete'](`/favourites/${pro.id}`, keep ? {} : undefined),
     {
       onSuccess: (_reply, favourite) =>
-        queryClient.setQueryData(queryKey(`/pros/${pro.id}`), { ...pro, favourite }),
+        queryClient.setQueriesData(
+          { queryKey: queryKey(`/pros/${pro.id}`) },
+          (known) => known && { ...known, favourite },
+        ),
     },
   );
   const kept = save.isPending ? save.variables : pro.favourite;
@@ -33,7 +36,7 @@ function FavouriteButton({ pro }) {
   );
 }
 
-function Actions({ pro, category }) {
+function Actions({ pro, need }) {
   return (
     <View className="flex-row gap-2">
       <Button
@@ -48,7 +51,7 @@ function Actions({ pro, category }) {
         grow
         size="small"
         label={t('search.pro.invite')}
-        onPress={() => goTo('Invite', toParams({ proId: pro.id, category }))}
+        onPress={() => goTo('Invite', toParams({ ...need, proId: pro.id }))}
       />
     </View>
   );
@@ -77,11 +80,7 @@ function Profile({ pro, need }) {
   );
 
   return (
-    <Screen
-      title={pro.name}
-      actions={actions}
-      footer={hiring ? <Actions pro={pro} category={need.category} /> : null}
-    >
+    <Screen title={pro.name} actions={actions} footer={hiring ? <Actions pro={pro} need={need} /> : null}>
       <Summary pro={pro} need={need} />
       <Gallery pro={pro} />
       <About pro={pro} />
@@ -92,7 +91,7 @@ function Profile({ pro, need }) {
             icon="paper-airplane"
             title={t('search.pro.offer')}
             subtitle={t('search.pro.offerHint')}
-            onPress={() => goTo('Offer', toParams({ proId: pro.id, ...need }))}
+            onPress={() => goTo('Offer', toParams({ ...need, proId: pro.id }))}
           />
         </Card>
       ) : null}
@@ -112,14 +111,16 @@ function Gone() {
   return <EmptyState icon="person" title={t('search.pro.gone')} action={action} />;
 }
 
-/** Its params are the professional's `id`, and the `category` and `guestCount` that the hirer came with. */
+/** Its params are the professional's `id`, and the filters of the search that the hirer came from. */
 export function ProDetailScreen({ route: { params } }) {
   const id = field.id.safeParse(params.id).data;
-  const query = useApiQuery(`/pros/${id}`, undefined, { enabled: Boolean(id) });
-  const { category, guestCount } = readFilters(params);
+  const filters = readFilters(params);
+  const query = useApiQuery(`/pros/${id}`, originOf(filters), { enabled: Boolean(id) });
 
   if (hasData(query)) {
-    const need = query.data.categories.includes(category) ? { category, guestCount } : {};
+    const need = query.data.categories.includes(filters.category)
+      ? filters
+      : changeFilters(filters, { category: null });
     return <Profile pro={query.data} need={need} />;
   }
   return (

@@ -4,6 +4,7 @@ import { useMyJobs } from '../../../api/jobs';
 import { Button, Card, EmptyState, JobRow, QueryState } from '../../../components';
 import { t } from '../../../locales';
 import { goTo } from '../../../navigation/goTo';
+import { titleOf } from '../../jobs/title';
 import { BandLink } from './BandLink';
 
 const JOBS_SHOWN = 3;
@@ -34,6 +35,7 @@ export function OpenJobs() {
           <View className="-mx-3.5 -mb-2 -mt-3">
             {items.slice(0, JOBS_SHOWN).map((job, index) => (
               <JobRow
+                title={titleOf(job)}
                 key={job.id}
                 job={job}
                 divider={index > 0}

@@ -1,10 +1,10 @@
 import { preferencesInput } from '@cook/rules';
 import { updateMe } from '../../../api';
-import { Button, Notice, Sheet, Text, WeekdayPicker } from '../../../components';
+import { Button, Notice, Sheet, Text } from '../../../components';
 import { useAppForm } from '../../../forms';
 import { t } from '../../../locales';
+import { DaysField, HoursField, hoursOf } from '../../jobs/hours';
 import { CategoryField } from '../CategoryField';
-import { TimeOfDayField } from '../TimeOfDayField';
 
 /** What suggestions follow when the hirer has no open job. */
 export function PreferencesSheet({ saved, followsJob, onClose }) {
@@ -14,11 +14,6 @@ export function PreferencesSheet({ saved, followsJob, onClose }) {
     send: (preferences) => updateMe({ preferences }),
     onSuccess: onClose,
   });
-
-  function setTime({ startTime, endTime }) {
-    form.set('startTime', startTime);
-    form.set('endTime', endTime);
-  }
 
   return (
     <Sheet
@@ -33,8 +28,8 @@ export function PreferencesSheet({ saved, followsJob, onClose }) {
         <Text tone="muted">{t('search.preferences.why')}</Text>
       )}
       <CategoryField {...form.field('category')} />
-      <WeekdayPicker label={t('search.filters.weekdays')} {...form.field('weekdays')} />
-      <TimeOfDayField startTime={form.values.startTime} endTime={form.values.endTime} onChange={setTime} />
+      <DaysField label={t('search.filters.weekdays')} {...form.field('weekdays')} />
+      <HoursField label={t('search.filters.from')} {...hoursOf(form)} />
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import { Pressable, ScrollView, View } from 'react-native';
 import { Avatar, Icon, Tag, Text } from '../../../components';
-import { t } from '../../../locales';
+import { t, term } from '../../../locales';
 import { formatDistance, joinFacts } from '../../../locales/format';
 import { goTo } from '../../../navigation/goTo';
 import { toParams } from '../filters';
@@ -11,10 +11,12 @@ const ROW = { gap: 8, padding: 12 };
 function Portrait({ pro, need }) {
   const distance = formatDistance(pro.distanceKm);
   const reason = pro.reason && t(`search.reasons.${pro.reason}`);
+  // Among people of every kind, a café must be able to tell a chef from a house cook.
+  const work = need?.category ? null : pro.categories.map((id) => term('category', id)).join(', ');
   return (
     <Pressable
       role="button"
-      aria-label={[pro.name, pro.verified && t('common.verified'), ratingText(pro), distance, reason]
+      aria-label={[pro.name, pro.verified && t('common.verified'), ratingText(pro), distance, work, reason]
         .filter(Boolean)
         .join(', ')}
       onPress={() => goTo('ProDetail', toParams({ id: pro.id, ...need }))}
@@ -27,6 +29,11 @@ function Portrait({ pro, need }) {
         </Text>
         {pro.verified ? <Icon name="verified" size={14} /> : null}
       </View>
+      {work ? (
+        <Text variant="small" numberOfLines={1}>
+          {work}
+        </Text>
+      ) : null}
       <View className="flex-row items-center gap-1">
         {pro.ratingCount ? <Icon name="star-fill" size={12} /> : null}
         <Text variant="small" tone="text">

@@ -7,6 +7,7 @@ import { Card, EmptyState, hasData, IconButton, QueryState, Text } from '../../.
 import { t, term } from '../../../locales';
 import { formatWeekdays, joinFacts } from '../../../locales/format';
 import { goTo } from '../../../navigation/goTo';
+import { titleOf } from '../../jobs/title';
 import { timeText, toParams } from '../filters';
 import { PreferencesSheet } from './PreferencesSheet';
 import { ProShelf } from './ProShelf';
@@ -25,7 +26,7 @@ export function Suggestions() {
   const job = useMyJobs().data?.items.find(({ id }) => id === jobId);
   const [editing, setEditing] = useState(false);
 
-  const basis = jobId ? job?.title : preferences && preferencesText(preferences);
+  const basis = jobId ? job && titleOf(job) : preferences && preferencesText(preferences);
   const widen = {
     variant: 'secondary',
     label: t('search.home.widen', { km: SEARCH_RADII_KM.at(-1) }),

@@ -1,11 +1,11 @@
 import { CUISINES, LANGUAGES, SEARCH_RADII_KM } from '@cook/rules';
 import { View } from 'react-native';
-import { ChipGroup, DetailField, GuestsField, Switch, WeekdayPicker } from '../../../components';
+import { Button, ChipGroup, DetailField, GuestsField, PickerField, Switch } from '../../../components';
 import { t, termOptions } from '../../../locales';
 import { ComingDateField } from '../../jobs/dates';
+import { DaysField, HoursField } from '../../jobs/hours';
 import { CategoryField } from '../CategoryField';
 import { filterText } from '../filters';
-import { TimeOfDayField } from '../TimeOfDayField';
 
 const MIN_RATINGS = [3, 4, 4.5];
 const OPTIONS_SHOWN = 5;
@@ -19,11 +19,18 @@ const CONTROLS = {
   guestCount: (field, { filters, change }) => (
     <GuestsField {...field} category={filters.category} onSwitch={(category) => change({ category })} />
   ),
+  locality: ({ label, value, onChange }, { place, onPickPlace }) => (
+    <>
+      <PickerField label={label} icon="location" text={place.locality} onPress={onPickPlace} />
+      {value ? <Button variant="link" label={t('search.nearHome')} onPress={() => onChange(null)} /> : null}
+    </>
+  ),
   radiusKm: (field) => <ChipGroup {...field} options={optionsOf('radiusKm', SEARCH_RADII_KM)} />,
   date: (field) => <ComingDateField optional {...field} />,
-  weekdays: (field) => <WeekdayPicker {...field} />,
-  from: (_field, { filters, change }) => (
-    <TimeOfDayField
+  weekdays: (field) => <DaysField {...field} />,
+  from: ({ label }, { filters, change }) => (
+    <HoursField
+      label={label}
       startTime={filters.from}
       endTime={filters.to}
       onChange={({ startTime, endTime }) => change({ from: startTime, to: endTime })}
@@ -40,7 +47,7 @@ const CONTROLS = {
 };
 
 /** The controls for the filters in `names`. `change` takes the filters that changed. */
-export function FilterFields({ names, filters, change }) {
+export function FilterFields({ names, filters, change, place, onPickPlace }) {
   // A long list is cut short among other filters, and shown whole on its own.
   const shown = names.length > 1 ? OPTIONS_SHOWN : undefined;
 
@@ -52,7 +59,9 @@ export function FilterFields({ names, filters, change }) {
     };
     return (
       <View key={name} className="gap-2">
-        {CONTROLS[name]?.(field, { filters, change, shown }) ?? <DetailField detail={name} {...field} />}
+        {CONTROLS[name]?.(field, { filters, change, shown, place, onPickPlace }) ?? (
+          <DetailField detail={name} {...field} />
+        )}
       </View>
     );
   });

@@ -3,10 +3,11 @@ import { useApiQuery } from '../../../api';
 import { Button, EmptyState } from '../../../components';
 import { t } from '../../../locales';
 import { activeFilters, filterText } from '../filters';
+import { filtersLike } from './typedWords';
 
 const DROPS_OFFERED = 3;
 /** These are the need itself, and are never given up. */
-const KEPT = ['category', 'guestCount', 'radiusKm'];
+const KEPT = ['category', 'guestCount', 'locality', 'radiusKm'];
 
 const without = (names) => Object.fromEntries(names.map((name) => [name, null]));
 
@@ -37,6 +38,14 @@ export function NoResults({ query, filters, onChange, onPost }) {
   return (
     <EmptyState icon="search" title={t('search.none.title')}>
       <View className="gap-2 self-stretch">
+        {filtersLike(filters.q).map(({ name, title, changes }) => (
+          <Button
+            key={name}
+            size="small"
+            label={t('search.none.meant', { title })}
+            onPress={() => onChange(changes)}
+          />
+        ))}
         {help?.widen ? (
           <Button
             label={t('search.none.widen', { cooks: cooks(help.widen), km: help.widen.radiusKm })}

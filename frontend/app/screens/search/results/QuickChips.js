@@ -1,12 +1,11 @@
 import { isEvent, TIME_PRESETS } from '@cook/rules';
 import { ScrollView } from 'react-native';
 import { Chip } from '../../../components';
-import { t, term } from '../../../locales';
+import { t } from '../../../locales';
 import { activeFilters, askedFilters, filterText } from '../filters';
-import { cuisinesLike } from './cuisineWords';
+import { filtersLike } from './typedWords';
 
 const ROW = { gap: 6, paddingHorizontal: 16 };
-const CUISINES_OFFERED = 3;
 
 const during = (preset) => ({ from: TIME_PRESETS[preset].startTime, to: TIME_PRESETS[preset].endTime });
 
@@ -19,11 +18,11 @@ const shortcutsFor = ({ category }) => ({
 });
 
 /** The search at a glance. A chip either opens its filter with `onEdit(name)`, or makes a change at once. */
-export function QuickChips({ filters, onEdit, onChange }) {
+export function QuickChips({ filters, place, onEdit, onChange }) {
   const asked = askedFilters(filters);
   const unanswered = asked.filter((name) => !(name in filters));
   const shortcuts = Object.entries(shortcutsFor(filters)).filter(([name]) => !asked.includes(name));
-  const shownElsewhere = ['category', 'q', ...shortcuts.map(([name]) => name)];
+  const shownElsewhere = ['category', 'locality', 'q', ...shortcuts.map(([name]) => name)];
   const inUse = activeFilters(filters).filter((name) => !shownElsewhere.includes(name));
 
   function opener(name) {
@@ -50,18 +49,18 @@ export function QuickChips({ filters, onEdit, onChange }) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={ROW}
     >
-      {cuisinesLike(filters.q ?? '')
-        .slice(0, CUISINES_OFFERED)
-        .map((cuisine) => (
-          <Chip
-            key={cuisine}
-            icon="search"
-            label={term('cuisine', cuisine)}
-            name={`${t('search.filters.cuisine')}: ${term('cuisine', cuisine)}`}
-            onPress={() => onChange({ cuisine, q: null })}
-          />
-        ))}
-      {['category', ...inUse, ...unanswered].map(opener)}
+      {filtersLike(filters.q).map(({ name, title, changes }) => (
+        <Chip key={name} icon="search" label={title} name={name} onPress={() => onChange(changes)} />
+      ))}
+      {opener('category')}
+      <Chip
+        icon="location"
+        label={place.locality}
+        name={`${t('search.filters.locality')}: ${place.locality}`}
+        selected={'locality' in filters}
+        onPress={() => onEdit('locality')}
+      />
+      {[...inUse, ...unanswered].map(opener)}
       {shortcuts.map(([name, changes]) => (
         <Chip
           key={name}

@@ -5,7 +5,7 @@ import { problemText, t } from '../../../locales';
 import { goTo } from '../../../navigation/goTo';
 import { toParams } from '../filters';
 import { ProCard } from '../ProCard';
-import { cuisinesLike } from './cuisineWords';
+import { cuisinesLike } from './typedWords';
 import { NoResults } from './NoResults';
 import { ResultsMap } from './ResultsMap';
 
@@ -20,7 +20,7 @@ const Result = memo(function Result({ pro, search, ticks }) {
 
   function openProfile() {
     search.remember();
-    goTo('ProDetail', toParams({ id: pro.id, category, guestCount }));
+    goTo('ProDetail', toParams({ ...search.filters, id: pro.id }));
   }
 
   return (

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { Button, ChipGroup, IconButton, Screen, Sheet } from '../../../components';
 import { t } from '../../../locales';
 import { goTo } from '../../../navigation/goTo';
-import { activeFilters, changeFilters, jobFromSearch, toParams } from '../filters';
+import { pickLocation } from '../../place/pickLocation';
+import { activeFilters, changeFilters, jobFromSearch, placeOf, toParams } from '../filters';
 import { recentSearches } from '../recent';
 import { RecentSearches, useRecentSearches } from '../RecentSearches';
 import { TickBar, useTicks } from '../ticks';
@@ -39,6 +40,17 @@ export function SearchScreen({ route, navigation }) {
     close(next);
   }
 
+  // The picker is a screen of its own. A sheet of several filters waits for it, and opens again with its draft.
+  function pickPlace(draft) {
+    setOpened(sheet === 'locality' ? null : sheet);
+    search.run(draft);
+    pickLocation(placeOf(draft, search.home), ({ locality, lat, lng }) =>
+      search.run(changeFilters(draft, { locality, lat, lng })),
+    );
+  }
+
+  const edit = (name) => (name === 'locality' && !filters.locality ? pickPlace(filters) : setOpened(name));
+
   const header = (
     <View className="pt-2">
       <View className="flex-row items-start gap-2 px-4 pb-1">
@@ -62,7 +74,7 @@ export function SearchScreen({ route, navigation }) {
           onPress={() => setOpened('all')}
         />
       </View>
-      <QuickChips filters={filters} onEdit={setOpened} onChange={change} />
+      <QuickChips filters={filters} place={search.place} onEdit={edit} onChange={change} />
       <Toolbar
         sort={search.sort}
         onMap={onMap}
@@ -113,7 +125,8 @@ export function SearchScreen({ route, navigation }) {
         <FilterSheet
           part={sheet}
           filters={filters}
-          place={search.place}
+          home={search.home}
+          onPickPlace={pickPlace}
           onApply={apply}
           onClose={() => close()}
         />

@@ -1,21 +1,22 @@
 import { SEARCH_SORTS } from '@cook/rules';
 import { useMe } from '../../../api';
-import { activeFilters, readFilters, toParams } from '../filters';
+import { activeFilters, placeOf, readFilters, toParams } from '../filters';
 import { recentSearches } from '../recent';
-import { searchText } from './cuisineWords';
+import { searchText } from './typedWords';
 import { guestsProblem } from './FilterSheet';
 
 /** The search that the screen's params describe, and the ways to change it. */
 export function useSearch({ route, navigation }) {
-  const { location: place } = useMe();
+  const { location: home } = useMe();
   const filters = readFilters(route.params);
+  const place = placeOf(filters, home);
   const problem = guestsProblem(filters);
 
   // Across categories, rates are in different units and have no order.
   const sorts = SEARCH_SORTS.filter((id) => id !== 'rate' || filters.category);
   const sort = sorts.find((id) => id === route.params?.sort) ?? sorts[0];
 
-  const query = { ...filters, q: searchText(filters.q), lat: place.lat, lng: place.lng };
+  const query = { ...filters, q: searchText(filters.q), locality: undefined, lat: place.lat, lng: place.lng };
 
   /** Keeps a search that has more to it than a radius. */
   function remember(search = filters) {
@@ -24,6 +25,7 @@ export function useSearch({ route, navigation }) {
   }
 
   return {
+    home,
     place,
     filters,
     problem,

@@ -3,6 +3,9 @@ import { expect } from '@playwright/test';
 /** The screen on show. Covered screens and other tabs stay in the page, out of the accessibility tree. */
 export const shown = (page) => page.getByRole('main');
 
+export const sheet = (page) => page.getByRole('dialog').last();
+export const visibleText = (page, text) => page.getByText(text).filter({ visible: true });
+
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 export const textbox = (scope, name) => scope.getByRole('textbox', { name, exact: true });
 
