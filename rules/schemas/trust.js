@@ -66,7 +66,9 @@ const moderatedUser = person.extend({
 export const moderatedUsers = field.pageOf(moderatedUser);
 
 export const userQuery = field.pageQuery.extend({
-  q: field.optional(field.text(254)).describe('Part of a name, or a whole phone number or e-mail'),
+  q: field
+    .optional(field.text(254))
+    .describe('The start of a name, surname or business name; or a whole phone number or e-mail'),
 });
 
 export const MODERATION_ACTIONS = [

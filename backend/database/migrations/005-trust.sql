@@ -74,6 +74,10 @@ create index on moderation_log (user_id);
 create index on moderation_log (moderator_id);
 
 create index on users (suspended_at, id) where suspended_at is not null;
+-- A moderator finds people by how a name, a surname or a business's name starts.
+create index users_by_name on users ((lower(name) collate "C"), id);
+create index users_by_surname on users ((lower(split_part(name, ' ', -1)) collate "C"), id);
+create index users_by_business on users ((lower(business_name) collate "C"), id) where business_name is not null;
 
 -- How many sign-in codes went by SMS on each day in India, so that the cap outlasts a restart.
 create table sms_counts (

@@ -9,12 +9,12 @@ const find = async (q) =>
   (await moderator.get(`/moderation/users?q=${encodeURIComponent(q)}`)).items.map(({ id }) => id);
 const move = ({ id }, name, reason) => moderator.post(`/moderation/users/${id}/${name}`, { reason });
 
-test('people are found by part of a name, or by a whole contact however it is typed', async () => {
+test('people are found by how a name starts, or by a whole contact however it is typed', async () => {
   const make = world.patch();
   const pro = await make.pro({ name: 'Farida Begum', contact: '+919876543210' });
   const hirer = await make.hirer({ businessName: 'Monsoon Café', contact: 'owner@example.com' });
 
-  for (const q of [' fARIDA ', 'begum', '098765-43210', '९८७६५४३२१०'])
+  for (const q of [' fARIDA ', 'farida  b', 'beg', '098765-43210', '९८७६५४३२१०'])
     assert.deepEqual(await find(q), [pro.id]);
   for (const q of ['monsoon', ' Owner@Example.com']) assert.deepEqual(await find(q), [hirer.id]);
   for (const q of ['98765', 'owner@', '%', '_', "'; --"]) assert.deepEqual(await find(q), []);
@@ -22,6 +22,17 @@ test('people are found by part of a name, or by a whole contact however it is ty
 
   await pro.post('/me/deletion');
   assert.deepEqual(await find('Farida'), []);
+});
+
+test('a common name is paged, with each person once', async () => {
+  const make = world.patch();
+  const everyone = [];
+  for (let count = 0; count < 21; count++)
+    everyone.push((await make.hirer({ name: ['Zoya Rao', 'Asha Zope', 'Zoya Zope'][count % 3] })).id);
+  const first = await moderator.get('/moderation/users?q=zo');
+  const second = await moderator.get(`/moderation/users?q=zo&cursor=${first.nextCursor}`);
+  assert.equal(second.nextCursor, null);
+  assert.deepEqual([...first.items, ...second.items].map(({ id }) => id).sort(), everyone.sort());
 });
 
 test('a suspended cook leaves search at once and is listed until reinstated, and both moves are logged', async () => {

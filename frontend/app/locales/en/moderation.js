@@ -13,7 +13,7 @@ export default {
     people: 'Nobody is suspended.',
     log: 'Nothing has been done yet.',
   },
-  noMatch: 'Nobody matches. A phone number or e-mail must be whole.',
+  noMatch: 'Nobody matches. Type how a name or surname starts, or a whole number or e-mail.',
   unnamed: 'Still signing up',
   suspended: 'Suspended',
   done: 'Done, and logged',
