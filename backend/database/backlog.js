@@ -3,16 +3,16 @@ import { afterCommit, inTransaction } from './transaction.js';
 
 /**
  * For a change that can concern thousands of other people, which would hold up the reply and lock them all.
- * `work(tx, items)` is done at once for up to `slice` items. More than that are stored, in the caller's
+ * `work(tx, items, shared)` is done at once for up to `slice` items. More than that are stored, in the caller's
  * transaction so that none is lost, and worked through a slice at a time straight after its commit.
  */
 export function createBacklog(kind, { slice, personOf, work }) {
-  async function add(ctx, items) {
-    if (items.length <= slice) return items.length && work(ctx, items);
+  async function add(ctx, items, shared = {}) {
+    if (items.length <= slice) return items.length && work(ctx, items, shared);
     const rows = [];
     for (let first = 0; first < items.length; first += slice) {
       const part = items.slice(first, first + slice);
-      rows.push({ kind, people: `{${part.map(personOf)}}`, items: JSON.stringify(part) });
+      rows.push({ kind, people: `{${part.map(personOf)}}`, items: JSON.stringify([part, shared]) });
     }
     await ctx.db.insertInto('backlog').values(rows).execute();
     afterCommit(ctx, clear);
@@ -34,7 +34,7 @@ export function createBacklog(kind, { slice, personOf, work }) {
           .where('seq', '=', seq)
           .returning('items')
           .executeTakeFirst();
-        if (taken) await work(tx, JSON.parse(taken.items));
+        if (taken) await work(tx, ...JSON.parse(taken.items));
       });
     }
   }

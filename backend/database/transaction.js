@@ -1,9 +1,5 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-
 export const DEADLOCK = '40P01';
 const ATTEMPTS = 3;
-// Effects that need no I/O would otherwise run by the thousand before the reply, or any other request.
-const EFFECTS_A_TURN = 100;
 
 /**
  * Runs `work` with a context whose `db` is one transaction, or joins the one that `ctx` is already in.
@@ -27,10 +23,7 @@ export async function inTransaction(ctx, work) {
 
 function runEffects(ctx, effects) {
   ctx.background.run(async () => {
-    for (const [index, effect] of effects.entries()) {
-      await ctx.background.run(() => effect(ctx));
-      if ((index + 1) % EFFECTS_A_TURN === 0) await nextTurn();
-    }
+    for (const effect of effects) await ctx.background.run(() => effect(ctx));
   });
 }
 

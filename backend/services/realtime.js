@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { afterCommit } from '../database/transaction.js';
 
 const PULSE_CHANNEL = 'pulse';
@@ -17,6 +18,15 @@ export const publish = (ctx, userId, event, data) =>
 
 /** Sends an event to the user's open sockets, on any server, once the transaction has committed. */
 export const emit = (ctx, userId, event, data) => afterCommit(ctx, () => publish(ctx, userId, event, data));
+
+/** `emit` for each `[userId, event, data]` of what may be thousands, without holding up any reply meanwhile. */
+export const emitEach = (ctx, events) =>
+  afterCommit(ctx, async () => {
+    for (const event of events) {
+      await nextTurn();
+      await publish(ctx, ...event);
+    }
+  });
 
 /**
  * The bus drops events while it is down. So every server sends numbered pulses over it, and skips a number

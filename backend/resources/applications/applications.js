@@ -4,14 +4,13 @@ import { countOf } from '../../database/paging.js';
 import { conflict, invalid, notFound, throttle } from '../../refusal.js';
 import { startHire } from '../hires/hires.js';
 import { readHire } from '../hires/views.js';
-import { requireFit, requireMayApply } from '../jobs/invitations.js';
-import { findOwnJob, requireOpen } from '../jobs/jobs.js';
+import { requireMayApply } from '../jobs/invitations.js';
+import { findOwnJob, requireFit, requireOpen } from '../jobs/jobs.js';
 import { endJobs, touchJob } from '../jobs/status.js';
-import { requireOwnProfile } from '../jobs/views.js';
 import { lockDealing, nextStatus } from '../moves.js';
 import { lockPair } from '../people/people.js';
-import { findProfile } from '../profiles/own-profile.js';
-import { isOpen, tellOfMoves } from './ending.js';
+import { findProfile, requireOwnProfile } from '../profiles/own-profile.js';
+import { isOpen, tellOfMove } from './ending.js';
 
 // Withdrawing and applying again tells the hirer each time.
 const APPLYING = { max: 200, seconds: 86_400 };
@@ -52,7 +51,7 @@ export async function apply(ctx, jobId, { note = null, quotedRate = null, quoted
     .returningAll()
     .executeTakeFirst();
   await touchJob(ctx, jobId);
-  await tellOfMoves(ctx, [{ ...application, hirerId: job.hirerId }], 'pro');
+  await tellOfMove(ctx, [{ ...application, hirerId: job.hirerId }], 'pro', fresh);
   return application;
 }
 
@@ -85,6 +84,6 @@ export async function moveApplication(ctx, id, move) {
 
   const application = { ...before, ...changes };
   const hireId = move === 'hire' ? await hire(ctx, application) : undefined;
-  await tellOfMoves(ctx, [{ ...application, hireId }], ctx.user.role);
+  await tellOfMove(ctx, [application], ctx.user.role, { ...changes, hireId });
   return hireId ? readHire(ctx, hireId) : application;
 }

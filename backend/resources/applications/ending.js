@@ -1,24 +1,28 @@
 import { OPEN_APPLICATION } from '@cook/rules';
 import { sql } from 'kysely';
-import { emit } from '../../services/realtime.js';
+import { emitEach } from '../../services/realtime.js';
 import { notify, toOtherSide } from '../notifications/notifications.js';
 
 export const isOpen = sql`applications.status = any(${OPEN_APPLICATION})`;
 
-/** Tells the other side of each application that `by` (a role) has moved it, and refreshes both sides' screens. */
-export async function tellOfMoves(ctx, applications, by) {
-  for (const { id, jobId, hirerId, proId, status } of applications) {
-    for (const userId of [hirerId, proId]) emit(ctx, userId, 'application.updated', { id, jobId, status });
+function* updatesOf(applications, status) {
+  for (const { id, jobId, hirerId, proId } of applications) {
+    for (const userId of [hirerId, proId]) yield [userId, 'application.updated', { id, jobId, status }];
   }
-  const noticeOf = (application) => ({
-    type: application.status === 'applied' ? 'application.new' : `application.${application.status}`,
-    jobId: application.jobId,
-    applicationId: application.id,
-    hireId: application.hireId,
-    reason: application.endReason ?? undefined,
-    ...toOtherSide(application, by),
+}
+
+/** Tells the other side of each application that `by` (a role) has moved it, and refreshes both sides' screens. */
+export async function tellOfMove(ctx, applications, by, { status, endReason, hireId }) {
+  emitEach(ctx, updatesOf(applications, status));
+  const noticeOf = (application) => {
+    const { userId, actorId } = toOtherSide(application, by);
+    return { userId, actorId, jobId: application.jobId, applicationId: application.id };
+  };
+  await notify(ctx, applications.map(noticeOf), {
+    type: status === 'applied' ? 'application.new' : `application.${status}`,
+    reason: endReason ?? undefined,
+    hireId,
   });
-  await notify(ctx, applications.map(noticeOf));
 }
 
 /** Ends the open applications that match `which`: declined if `by` is the hirer, withdrawn if the professional. */
@@ -33,9 +37,5 @@ export async function endApplications(ctx, which, { by, reason }) {
     .where(which)
     .returning(['applications.id', 'jobId', 'proId', 'hirerId'])
     .execute();
-  await tellOfMoves(
-    ctx,
-    ended.map((application) => Object.assign(application, changes)),
-    by,
-  );
+  await tellOfMove(ctx, ended, by, changes);
 }

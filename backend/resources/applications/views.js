@@ -1,9 +1,10 @@
 import { jobWindows, overlapShare, snap, weekOf } from '@cook/rules';
 import { newestFirst } from '../../database/paging.js';
 import { findOwnJob } from '../jobs/jobs.js';
-import { jobsForPro, requireOwnProfile } from '../jobs/views.js';
+import { jobsForPro } from '../jobs/views.js';
 import { reachableBy } from '../people/people.js';
 import { presentPro, selectPros } from '../profiles/cards.js';
+import { requireOwnProfile } from '../profiles/own-profile.js';
 
 export async function listApplicants(ctx, jobId, page) {
   const job = await findOwnJob(ctx, jobId);

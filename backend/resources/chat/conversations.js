@@ -2,7 +2,7 @@ import { CHAT, daysAfter } from '@cook/rules';
 import { sql } from 'kysely';
 import { countOf } from '../../database/paging.js';
 import { forbidden, notFound, Refusal } from '../../refusal.js';
-import { emit, publish } from '../../services/realtime.js';
+import { emit, emitEach, publish } from '../../services/realtime.js';
 import { endCalls, involving } from '../calls/calls.js';
 import { markReadFrom } from '../notifications/notifications.js';
 import { lockCaller, lockPair } from '../people/people.js';
@@ -82,9 +82,9 @@ export async function announceThreads(ctx, userId, otherId = userId) {
     .where(includes(userId))
     .where(includes(otherId))
     .execute();
-  for (const { id, hirerId, proId } of threads) {
-    for (const person of [hirerId, proId]) emit(ctx, person, 'conversation.updated', { conversationId: id });
-  }
+  const updatesOf = ({ id, hirerId, proId }) =>
+    [hirerId, proId].map((person) => [person, 'conversation.updated', { conversationId: id }]);
+  emitEach(ctx, threads.flatMap(updatesOf));
 }
 
 /** The user's sockets close on this event. They may connect again, to hear from Support. */

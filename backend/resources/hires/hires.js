@@ -42,18 +42,11 @@ export async function endHires(ctx, which, { status, by, reason = null }) {
     // The professional may then apply again, should the job be reopened.
     await sql`
       update applications set status = ${by === 'hirer' ? 'declined' : 'withdrawn'}, end_reason = 'hire_cancelled'
-      from hires where hires.id = any(${ended.map(({ id }) => id)})
-        and (applications.job_id, applications.pro_id) = (hires.job_id, hires.pro_id)`.execute(ctx.db);
+      from unnest(${ended.map(({ jobId }) => jobId)}::uuid[], ${ended.map(({ proId }) => proId)}::uuid[]) hired (job, pro)
+      where (job_id, pro_id) = (job, pro)`.execute(ctx.db);
   }
-  await notify(
-    ctx,
-    ended.map((hire) => ({
-      type: `hire.${status}`,
-      jobId: hire.jobId,
-      hireId: hire.id,
-      ...toOtherSide(hire, by),
-    })),
-  );
+  const notices = ended.map((hire) => ({ jobId: hire.jobId, hireId: hire.id, ...toOtherSide(hire, by) }));
+  await notify(ctx, notices, { type: `hire.${status}` });
 }
 
 export const lockHire = (ctx, id) =>

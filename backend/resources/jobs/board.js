@@ -1,7 +1,8 @@
 import { istDate, LIMITS, snap } from '@cook/rules';
+import { requireOwnProfile } from '../profiles/own-profile.js';
 import { categoryNumber, traitMask } from '../search/columns.js';
 import { cursorAfter, searchAround } from '../search/nearby.js';
-import { jobsForPro, requireOwnProfile } from './views.js';
+import { jobsForPro } from './views.js';
 
 /** Up to `count` open jobs that the caller fits, nearest first, as hits. */
 export function findJobs(ctx, profile, { category, radiusKm, date, cursor }, count) {

@@ -1,18 +1,14 @@
-import { canRenew, istDate, LIMITS, misfit } from '@cook/rules';
+import { canRenew, istDate, LIMITS } from '@cook/rules';
 import { sql } from 'kysely';
 import { countOf, newestFirst } from '../../database/paging.js';
 import { conflict } from '../../refusal.js';
 import { notify } from '../notifications/notifications.js';
 import { lockPair } from '../people/people.js';
+import { requireOwnProfile } from '../profiles/own-profile.js';
 import { requireVisiblePro } from '../profiles/pros.js';
-import { findOwnJob, requireOpen } from './jobs.js';
+import { findOwnJob, requireFit, requireOpen } from './jobs.js';
 import { touchJob } from './status.js';
-import { jobsForPro, requireOwnProfile } from './views.js';
-
-export function requireFit(pro, job) {
-  const reason = misfit(pro, job);
-  if (reason) throw conflict(reason);
-}
+import { jobsForPro } from './views.js';
 
 /** Refuses unless the professional has no application for the job, or one that can be sent again. */
 export async function requireMayApply(ctx, jobId, proId) {

@@ -1,4 +1,4 @@
-import { field, istDate, jobInputAt, LIMITS, startDateProblem } from '@cook/rules';
+import { field, istDate, jobInputAt, LIMITS, misfit, startDateProblem } from '@cook/rules';
 import { countOf } from '../../database/paging.js';
 import { afterCommit } from '../../database/transaction.js';
 import { conflict, invalid, notFound, parse, throttle } from '../../refusal.js';
@@ -25,6 +25,11 @@ const hasPassed = (ctx, job) => !job.recurring && job.startDate < istDate(ctx.no
 /** A one-off job is over with its date, even before the timer has closed it. */
 export function requireOpen(ctx, job) {
   if (job.status !== 'open' || hasPassed(ctx, job)) throw conflict('job_not_open');
+}
+
+export function requireFit(pro, job) {
+  const reason = misfit(pro, job);
+  if (reason) throw conflict(reason);
 }
 
 async function requireRoom(ctx) {

@@ -10,9 +10,9 @@ import {
 } from '@cook/rules';
 import { sql } from 'kysely';
 import { newestFirst } from '../../database/paging.js';
-import { forbidden, notFound } from '../../refusal.js';
+import { notFound } from '../../refusal.js';
 import { personAt, presentPerson, reachableBy } from '../people/people.js';
-import { findProfile } from '../profiles/own-profile.js';
+import { requireOwnProfile } from '../profiles/own-profile.js';
 
 const selectJobs = (ctx) =>
   ctx.db.selectFrom('jobs').selectAll('jobs').select(personAt('jobs.hirerId').as('hirer'));
@@ -40,12 +40,6 @@ export const listOwnJobs = (ctx, { status, cursor }) =>
     { cursor },
     presentOwn,
   );
-
-export async function requireOwnProfile(ctx) {
-  const profile = await findProfile(ctx, ctx.user.id);
-  if (!profile) throw forbidden('onboarding');
-  return profile;
-}
 
 /** The jobs with these ids as the calling professional sees them, by id. Those of unreachable hirers are left out. */
 export async function jobsForPro(ctx, ids, profile) {

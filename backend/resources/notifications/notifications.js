@@ -31,15 +31,17 @@ async function announce(ctx, ids) {
     await publish(ctx, row.userId, 'notification.new', notification.parse(present(row)));
 }
 
-async function store(ctx, notices) {
-  const rows = notices.map(({ userId, type, actorId, jobId, ...payload }) => ({
-    user_id: userId,
-    type,
-    actor_id: actorId,
-    job_id: jobId,
-    // `by` outlives the actor's account, and then reads as "Former user".
-    payload: actorId ? { ...payload, by: 'person' } : payload,
-  }));
+const rowOf = ({ userId, type, actorId, jobId, ...payload }) => ({
+  user_id: userId,
+  type,
+  actor_id: actorId,
+  job_id: jobId,
+  // `by` outlives the actor's account, and then reads as "Former user".
+  payload: actorId ? { ...payload, by: 'person' } : payload,
+});
+
+async function store(ctx, notices, shared) {
+  const rows = notices.map((notice) => rowOf({ ...shared, ...notice }));
   const added = await sql`
     insert into notifications (user_id, type, actor_id, job_id, payload, created_at)
     select user_id, type, actor_id, job_id, payload, ${ctx.now()}
@@ -60,8 +62,9 @@ export const noticeBacklog = createBacklog('notifications', {
 /**
  * Tells people of something, as `{ userId, type, actorId?, jobId?, ...payload }` each: a stored row, and a
  * socket event after the commit. The payload takes ids and codes only, never a name or anyone's words.
+ * `shared` holds what all of them have in common.
  */
-export const notify = (ctx, notices) => noticeBacklog.add(ctx, [notices].flat());
+export const notify = (ctx, notices, shared) => noticeBacklog.add(ctx, [notices].flat(), shared);
 
 /** A notice's `userId` and `actorId`, when `by` (a role) has done something to a hirer and professional's dealing. */
 export const toOtherSide = ({ hirerId, proId }, by) =>

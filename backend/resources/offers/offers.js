@@ -6,12 +6,11 @@ import { inTransaction } from '../../database/transaction.js';
 import { conflict, notFound, throttle } from '../../refusal.js';
 import { startHire } from '../hires/hires.js';
 import { readHire } from '../hires/views.js';
-import { requireFit } from '../jobs/invitations.js';
-import { requireStartDate } from '../jobs/jobs.js';
-import { requireOwnProfile } from '../jobs/views.js';
+import { requireFit, requireStartDate } from '../jobs/jobs.js';
 import { lockDealing, nextStatus, otherSide, ownSide } from '../moves.js';
 import { notify, toOtherSide } from '../notifications/notifications.js';
 import { lockPair, personAt, presentPerson, reachableBy } from '../people/people.js';
+import { requireOwnProfile } from '../profiles/own-profile.js';
 import { requireVisiblePro } from '../profiles/pros.js';
 
 const OFFERING = { max: 100, seconds: 86_400 };

@@ -1,18 +1,13 @@
 import { ratingAverage, shownDistanceKm, snap } from '@cook/rules';
 import { thumbUrl } from '../media/urls.js';
 
-/** What a card needs from `users`, beside the whole of `profiles`. */
-export const CARD_USER_COLUMNS = ['name', 'avatarId', 'lat', 'lng', 'locality', 'city'].map(
-  (c) => `users.${c}`,
-);
-
 /** Professionals with a profile, whatever their standing. */
 export const selectPros = (ctx) =>
   ctx.db
     .selectFrom('profiles')
     .innerJoin('users', 'users.id', 'profiles.userId')
     .selectAll('profiles')
-    .select(CARD_USER_COLUMNS)
+    .select(['users.name', 'users.avatarId', 'users.lat', 'users.lng', 'users.locality', 'users.city'])
     .where('users.role', '=', 'pro');
 
 export const withStanding = (profile) => ({

@@ -1,6 +1,6 @@
 import { unusedProfileFields } from '@cook/rules';
 import { sql } from 'kysely';
-import { notFound } from '../../refusal.js';
+import { forbidden, notFound } from '../../refusal.js';
 import { endUnfit, unfitAfterProfileChange } from '../applications/unfit.js';
 import { presentPicture } from '../media/urls.js';
 import { lockCaller } from '../people/people.js';
@@ -14,6 +14,12 @@ export const galleryIds = sql`array(
 
 export const findProfile = (ctx, userId) =>
   ctx.db.selectFrom('profiles').selectAll().where('userId', '=', userId).executeTakeFirst();
+
+export async function requireOwnProfile(ctx) {
+  const profile = await findProfile(ctx, ctx.user.id);
+  if (!profile) throw forbidden('onboarding');
+  return profile;
+}
 
 export async function readOwnProfile(ctx) {
   const profile = await ctx.db
