@@ -24,7 +24,6 @@ function Toast({ text, icon, tone = 'plain', onPress }) {
     </>
   );
 
-  // A toast that leads nowhere lets taps through to the header under it.
   if (!onPress) return <View className={classes}>{content}</View>;
 
   function open() {
@@ -51,9 +50,10 @@ export function ToastHost() {
   if (!shown) return null;
   return (
     <TopLayer>
+      {/* It clears the title and Back. One that leads nowhere lets taps through to what is under it. */}
       <View
         role="alert"
-        className="w-full max-w-column px-4 pt-2"
+        className="mt-16 w-full max-w-column px-4"
         style={{ pointerEvents: shown.onPress ? 'auto' : 'none' }}
       >
         <Toast {...shown} />

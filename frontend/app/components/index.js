@@ -18,6 +18,8 @@ export { IconButton } from './IconButton';
 export { Input, TextArea } from './Input';
 export { JobRow } from './JobRow';
 export { Loading } from './Loading';
+export { MessageBubble } from './MessageBubble';
+export { MessageField } from './MessageField';
 export { Notice } from './Notice';
 export { PagedList } from './PagedList';
 export { PickerField } from './PickerField';

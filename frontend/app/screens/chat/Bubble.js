@@ -1,16 +1,11 @@
 import { Image } from 'expo-image';
 import { memo, useMemo } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { authHeaders, mediaUrl } from '../../api';
-import { Icon, Text } from '../../components';
+import { Icon, MessageBubble } from '../../components';
 import { t } from '../../locales';
 import { formatClock } from '../../locales/format';
 import { summaryOf } from './wording';
-
-const SIDES = {
-  mine: { box: 'self-end rounded-br-none bg-fill', text: 'on-fill', time: 'on-fill' },
-  theirs: { box: 'self-start rounded-bl-none border-b border-strong bg-card', text: 'strong', time: 'muted' },
-};
 
 const FRAMES = {
   bubble: { box: 'mb-1 mt-1.5 h-48 w-52 max-w-full', fit: 'cover' },
@@ -35,26 +30,16 @@ export function ChatPicture({ url, frame }) {
 }
 
 export const Bubble = memo(function Bubble({ message, mine, senderName, onOpen }) {
-  const side = SIDES[mine ? 'mine' : 'theirs'];
   const time = formatClock(message.createdAt);
   return (
-    <Pressable
-      role="button"
-      aria-label={`${senderName}: ${summaryOf(message)}, ${time}`}
-      disabled={message.removed}
-      onPress={() => onOpen(message.id)}
-      onLongPress={() => onOpen(message.id)}
-      className={`min-w-20 max-w-[80%] rounded-result px-3.5 py-2 active:opacity-70 ${side.box}`}
-    >
-      {message.mediaUrl ? <ChatPicture url={message.mediaUrl} frame="bubble" /> : null}
-      {message.text || message.removed ? (
-        <Text tone={message.removed ? side.time : side.text}>{summaryOf(message)}</Text>
-      ) : null}
-      <View className="self-end">
-        <Text variant="small" tone={side.time}>
-          {time}
-        </Text>
-      </View>
-    </Pressable>
+    <MessageBubble
+      mine={mine}
+      picture={message.mediaUrl ? <ChatPicture url={message.mediaUrl} frame="bubble" /> : null}
+      text={message.text || message.removed ? summaryOf(message) : null}
+      quiet={message.removed}
+      caption={time}
+      name={`${senderName}: ${summaryOf(message)}, ${time}`}
+      onPress={message.removed ? undefined : () => onOpen(message.id)}
+    />
   );
 });

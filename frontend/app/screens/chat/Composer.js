@@ -1,27 +1,15 @@
 import { LIMITS, textLength } from '@cook/rules';
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { Platform, TextInput, View } from 'react-native';
-import { IconButton, PicturePicker, Text } from '../../components';
+import { View } from 'react-native';
+import { IconButton, MessageField, PicturePicker, Text } from '../../components';
 import { problemText, t } from '../../locales';
-import { FONTS, useTheme } from '../../theme';
 import { useTellTyping } from './presence';
 import { useDraft } from './useDraft';
 
 const THUMBNAIL = { width: 56, height: 56, borderRadius: 8 };
-const FIELD = {
-  minHeight: 44,
-  maxHeight: 120,
-  paddingVertical: 10,
-  paddingHorizontal: 16,
-  fontSize: 16,
-  fontFamily: FONTS.body,
-  // A phone's field grows with its text. A browser's has to be told to.
-  ...Platform.select({ web: { fieldSizing: 'content', outlineWidth: 0, outlineStyle: 'solid' } }),
-};
 
 export function Composer({ conversationId }) {
-  const { colors } = useTheme();
   const { text, picture, change, send, isSending } = useDraft(conversationId);
   const tellTyping = useTellTyping(conversationId);
   const [picking, setPicking] = useState(false);
@@ -60,18 +48,7 @@ export function Composer({ conversationId }) {
           label={t('chat.addPhoto')}
           onPress={() => setPicking(true)}
         />
-        <View className="flex-1 overflow-hidden rounded-[23px] border border-outline bg-card">
-          <TextInput
-            multiline
-            aria-label={t('chat.message')}
-            placeholder={t('chat.message')}
-            placeholderTextColor={colors.muted}
-            maxFontSizeMultiplier={1.5}
-            value={text}
-            onChangeText={type}
-            style={[FIELD, { color: colors.strong }]}
-          />
-        </View>
+        <MessageField name={t('chat.message')} value={text} onChange={type} />
         <IconButton
           icon="paper-airplane"
           variant="filled"

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
 import { useConversation, useConversationWith } from '../../api/conversations';
 import { eraseMessages, useMessages } from '../../api/messages';
 import { useConnected } from '../../api/socket';
@@ -9,7 +8,7 @@ import { CallButton } from './CallButton';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { useIsTyping, useReadMark } from './presence';
-import { ThreadMenu } from './ThreadMenu';
+import { ThreadBar, ThreadMenu } from './ThreadMenu';
 import { nameOf } from './wording';
 
 function Waiting({ query }) {
@@ -34,7 +33,7 @@ function Thread({ thread }) {
     <Screen
       title={nameOf(other)}
       subtitle={status || other.businessName}
-      header={<View className="h-1.5 border-b border-accent" />}
+      header={<ThreadBar thread={thread} />}
       scroll={false}
       actions={
         other.former ? null : (

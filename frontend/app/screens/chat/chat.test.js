@@ -192,6 +192,12 @@ test('dialling is offered only when the server gives the number', async () => {
   expect(await screen.findByText('Dial +91 98765 43210')).toBeOnTheScreen();
 });
 
+test('once they have talked, the hirer can offer work without opening the menu', async () => {
+  await openThread({ thread: { canCall: true } });
+  await tap('Offer work');
+  expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Offer', params: { proId: PRO.id } });
+});
+
 test('a draft waits in its thread, and goes at sign-out', async () => {
   await openThread();
   fireEvent.changeText(field(), 'Half a thought');

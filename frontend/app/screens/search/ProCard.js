@@ -10,10 +10,12 @@ const TAG_PADDING = 4;
 
 function tagsOf(pro, wanted) {
   const cuisines = new Set([...pro.cuisines.filter((id) => wanted.includes(id)), ...pro.cuisines]);
-  const labels = [
-    ...[...cuisines].slice(0, 2).map((id) => term('cuisine', id)),
-    ...pro.menuTypes.map((id) => term('menu', id)),
-  ];
+  const cuisineLabels = [...cuisines].slice(0, 2).map((id) => term('cuisine', id));
+  const menuLabels = pro.menuTypes.map((id) => term('menu', id));
+  // A vegetarian household looks for this before anything else, so it must not be the tag that is dropped.
+  const meatFree = !pro.menuTypes.includes('non_veg');
+  const labels = [...cuisineLabels];
+  labels.splice(meatFree ? 1 : 2, 0, ...menuLabels);
   let letters = 0;
   return labels.filter((label) => (letters += label.length + TAG_PADDING) <= TAG_LETTERS);
 }
