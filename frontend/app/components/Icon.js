@@ -1,9 +1,10 @@
 import Octicons from '@expo/vector-icons/Octicons';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../theme';
 
 /** An Octicon. Screen readers skip it unless it has a `label`. */
-export function Icon({ name, size = 16, tone = 'text', label }) {
+export const Icon = memo(function Icon({ name, size = 16, tone = 'text', label }) {
   const { colors } = useTheme();
   const glyph = <Octicons name={name} size={size} color={colors[tone]} aria-hidden />;
   if (!label) return glyph;
@@ -12,4 +13,4 @@ export function Icon({ name, size = 16, tone = 'text', label }) {
       {glyph}
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -11,7 +12,7 @@ const TONES = {
   plain: { box: 'bg-card', text: 'text' },
 };
 
-export function Tag({ label, icon, tone = 'green', bold }) {
+export const Tag = memo(function Tag({ label, icon, tone = 'green', bold }) {
   const { box, text } = TONES[tone];
   return (
     <View className={`max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-0.5 ${box}`}>
@@ -21,14 +22,15 @@ export function Tag({ label, icon, tone = 'green', bold }) {
       </Text>
     </View>
   );
-}
+});
 
+/** Keyed by place, so that a list which reuses a row for another item also reuses its tags. */
 export function Tags({ labels }) {
   if (labels.length === 0) return null;
   return (
     <View className="flex-row flex-wrap gap-1">
-      {labels.map((label) => (
-        <Tag key={label} label={label} />
+      {labels.map((label, place) => (
+        <Tag key={place} label={label} />
       ))}
     </View>
   );

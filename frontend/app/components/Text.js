@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 
 const VARIANTS = {
@@ -25,7 +26,7 @@ const TONES = {
 };
 
 /** `grow` takes the free width of a row. Text always gives way in a row, so long names wrap. */
-export function Text({ variant = 'body', tone, bold, center, grow, underline, ...props }) {
+export const Text = memo(function Text({ variant = 'body', tone, bold, center, grow, underline, ...props }) {
   const look = VARIANTS[variant];
   const classes = [
     look.size,
@@ -36,4 +37,4 @@ export function Text({ variant = 'body', tone, bold, center, grow, underline, ..
     underline && 'underline',
   ];
   return <NativeText maxFontSizeMultiplier={1.8} {...props} className={classes.filter(Boolean).join(' ')} />;
-}
+});

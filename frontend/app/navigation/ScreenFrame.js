@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Suspense } from 'react';
+import { memo, Suspense, useDeferredValue } from 'react';
 import { ScreenVisible } from '../api/queries';
 import { useToken } from '../api/session';
 import { Loading } from '../components';
@@ -9,12 +9,16 @@ import { ScreenBoundary } from './ScreenBoundary';
 const needsUser = ({ audience }) =>
   audience !== 'everyone' && !audience.includes('signedOut') && !audience.includes('departed');
 
-/** Renders a route's screen, and renders it again when the language changes. */
-export function ScreenFrame({ entry, ...screenProps }) {
+/** A screen is drawn again for new params or another language, and not merely for being covered or uncovered. */
+const Content = memo(function Content({ component: Component, route, navigation }) {
   useLanguage();
-  const visible = useIsFocused();
+  return <Component route={route} navigation={navigation} />;
+});
+
+export function ScreenFrame({ entry, route, navigation }) {
+  // Resting or waking a screen's queries redraws much of it. That can wait until the tap has been answered.
+  const visible = useDeferredValue(useIsFocused());
   const token = useToken();
-  const Component = entry.component;
 
   // At sign-out a screen can render once more before the navigator drops it, with no user to show.
   if (!token && needsUser(entry)) return null;
@@ -23,7 +27,7 @@ export function ScreenFrame({ entry, ...screenProps }) {
     <ScreenVisible value={visible}>
       <ScreenBoundary>
         <Suspense fallback={<Loading />}>
-          <Component {...screenProps} />
+          <Content component={entry.component} route={route} navigation={navigation} />
         </Suspense>
       </ScreenBoundary>
     </ScreenVisible>

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { usePagedQuery } from '../../../api';
 import { EmptyState, PagedList } from '../../../components';
 import { problemText, t } from '../../../locales';
@@ -14,32 +14,47 @@ const LONG_LIST = { pages: 2, freshMs: 5 * 60_000 };
 // Refreshing asks for every loaded page again, so a long list is left alone while its profiles are opened.
 const freshFor = ({ state }) => (state.data?.pages.length > LONG_LIST.pages ? LONG_LIST.freshMs : 0);
 
-// Drawing every card again as each page arrives would stall the scroll on a slow phone.
-const Result = memo(function Result({ pro, search, ticks }) {
-  const { category, guestCount, cuisine, q = '' } = search.filters;
+// Far enough ahead, in screens, that a page has arrived before a flick needs its cards.
+const LOAD_AHEAD = 2;
 
-  function openProfile() {
-    search.remember();
-    goTo('ProDetail', toParams({ ...search.filters, id: pro.id }));
-  }
-
+// Drawing every card again for each page, tick or sheet would stall a slow phone, so its props stay the same.
+const Result = memo(function Result({ pro, category, guestCount, cuisine, q = '', ticked, actions }) {
   return (
     <ProCard
       pro={pro}
       category={category}
       guestCount={guestCount}
       cuisines={[cuisine, ...cuisinesLike(q)]}
-      onPress={openProfile}
-      {...ticks.cardProps(pro.id)}
+      ticked={ticked}
+      onTick={() => actions.current.tick(pro.id)}
+      onPress={() => actions.current.open(pro.id)}
     />
   );
 });
+
+function useCardRenderer(search, ticks) {
+  const { category, guestCount, cuisine, q } = search.filters;
+  const actions = useRef(null);
+
+  function open(id) {
+    search.remember();
+    goTo('ProDetail', toParams({ ...search.filters, id }));
+  }
+  useEffect(() => {
+    actions.current = { open, tick: (id) => ticks.cardProps(id).onTick() };
+  });
+
+  const shared = { category, guestCount, cuisine, q, actions };
+  return function renderCard(pro) {
+    return <Result pro={pro} ticked={ticks.ids.includes(pro.id)} {...shared} />;
+  };
+}
 
 /** What a search finds, as a list or on a map. The pages are read here, so the screen above rests as they load. */
 export function Results({ search, ticks, onMap, onChange, onEdit, onPost }) {
   const { filters, problem, query, sort } = search;
   const pages = usePagedQuery('/search', { ...query, sort }, { enabled: !problem, staleTime: freshFor });
-  const renderCard = (pro) => <Result pro={pro} search={search} ticks={ticks} />;
+  const renderCard = useCardRenderer(search, ticks);
 
   if (problem) {
     const action = { label: t('search.changeGuests'), onPress: () => onEdit('guestCount') };
@@ -58,6 +73,7 @@ export function Results({ search, ticks, onMap, onChange, onEdit, onPost }) {
       testID="results"
       query={pages}
       renderItem={renderCard}
+      onEndReachedThreshold={LOAD_AHEAD}
       empty={<NoResults query={query} filters={filters} onChange={onChange} onPost={onPost} />}
     />
   );
