@@ -6,7 +6,7 @@ import { setLanguage } from '../app/locales';
 import { goTo, navigationRef } from '../app/navigation/goTo';
 import { startStandIn } from './standIn';
 
-export { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+export { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 export * from './gestures';
 export * from './people';
 export { NO_REPLY, pageOf, refuse } from './standIn';

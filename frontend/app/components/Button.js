@@ -27,7 +27,6 @@ export function Button({
   busy,
   disabled,
   onPress,
-  testID,
 }) {
   const { colors } = useTheme();
   const { box, tone, plain } = VARIANTS[variant];
@@ -40,7 +39,6 @@ export function Button({
       aria-busy={Boolean(busy)}
       disabled={Boolean(disabled || busy)}
       onPress={() => onPress()}
-      testID={testID}
       className={`flex-row items-center justify-center gap-2 rounded-full py-1 active:opacity-70 ${box} ${shape} ${grow ? 'flex-auto' : ''} ${disabled ? 'opacity-50' : ''}`}
     >
       {busy ? (

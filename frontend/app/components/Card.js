@@ -10,13 +10,12 @@ const VARIANTS = {
 };
 
 /**
- * A card, under a tinted band when it has a `title`. `mark` follows the title and `aside` ends the band.
+ * A card, under a tinted band when it has a `title`. `aside` ends the band.
  * `flush` drops the padding, for rows. A card with `onPress` is one button, so it holds no other control.
  */
 export function Card({
   title,
   icon,
-  mark,
   aside,
   variant = 'section',
   flush,
@@ -34,7 +33,7 @@ export function Card({
       {title ? (
         <View className={`min-h-11 flex-row items-center gap-2 bg-tint px-3.5 ${band}`}>
           {icon ? <Icon name={icon} size={18} /> : null}
-          <View className="flex-1 flex-row items-center gap-2 py-2">
+          <View className="flex-1 py-2">
             <Text
               variant="heading"
               role={onPress ? undefined : 'heading'}
@@ -42,7 +41,6 @@ export function Card({
             >
               {title}
             </Text>
-            {mark}
           </View>
           {aside}
         </View>

@@ -3,7 +3,11 @@ import { Text } from './Text';
 
 const SIDES = {
   mine: { box: 'self-end rounded-br-none bg-fill', text: 'on-fill', quiet: 'on-fill' },
-  theirs: { box: 'self-start rounded-bl-none border-b border-strong bg-card', text: 'strong', quiet: 'muted' },
+  theirs: {
+    box: 'self-start rounded-bl-none border-b border-strong bg-card',
+    text: 'strong',
+    quiet: 'muted',
+  },
 };
 
 /**

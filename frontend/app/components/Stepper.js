@@ -6,18 +6,7 @@ import { IconButton } from './IconButton';
 import { Input } from './Input';
 
 /** A number to step or type. Typed text is passed on as it is, for the schema to read or refuse. */
-export function Stepper({
-  label,
-  hint,
-  error,
-  invalid,
-  value,
-  onChange,
-  min = 0,
-  max = Infinity,
-  step = 1,
-  suffix,
-}) {
+export function Stepper({ label, hint, error, invalid, value, onChange, min = 0, max = Infinity, step = 1 }) {
   const number = readNumber(value);
   const known = Number.isInteger(number);
 
@@ -39,7 +28,6 @@ export function Stepper({
           value={value}
           onChange={onChange}
           invalid={Boolean(error || invalid)}
-          suffix={suffix}
           inputMode="numeric"
           selectTextOnFocus
           center

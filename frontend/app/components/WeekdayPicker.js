@@ -3,38 +3,22 @@ import { formatWeekday, WEEK_FROM_MONDAY } from '../locales/format';
 import { Field } from './Field';
 import { Text } from './Text';
 
-/**
- * The week in one row, Monday first. The value is an array in which 0 is Sunday. If `multiple` is false
- * it is one day, which a second tap clears when `optional`.
- */
-export function WeekdayPicker({
-  label,
-  name = label,
-  hint,
-  error,
-  value,
-  onChange,
-  multiple = true,
-  optional,
-}) {
-  const chosen = multiple ? (value ?? []) : [value];
-
-  function toggle(day) {
-    const isChosen = chosen.includes(day);
-    if (multiple) onChange(isChosen ? chosen.filter((other) => other !== day) : [...chosen, day]);
-    else onChange(isChosen && optional ? null : day);
-  }
+/** The week in one row, Monday first. The value is an array in which 0 is Sunday. */
+export function WeekdayPicker({ label, name = label, hint, error, value, onChange }) {
+  const chosen = value ?? [];
+  const toggle = (day) =>
+    onChange(chosen.includes(day) ? chosen.filter((other) => other !== day) : [...chosen, day]);
 
   return (
     <Field label={label} hint={hint} error={error}>
       {/* The wider row gives each day 44 points inside a card on a 360-point phone. */}
-      <View role={multiple ? 'group' : 'radiogroup'} aria-label={name} className="-mx-1 flex-row">
+      <View role="group" aria-label={name} className="-mx-1 flex-row">
         {WEEK_FROM_MONDAY.map((day) => {
           const selected = chosen.includes(day);
           return (
             <Pressable
               key={day}
-              role={multiple ? 'checkbox' : 'radio'}
+              role="checkbox"
               aria-label={formatWeekday(day)}
               aria-checked={selected}
               onPress={() => toggle(day)}

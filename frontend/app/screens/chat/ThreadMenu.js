@@ -23,13 +23,21 @@ export function ThreadBar({ thread }) {
 }
 
 function choicesFor(thread, me) {
-  const { other: { id }, phone } = thread;
+  const {
+    other: { id },
+    phone,
+  } = thread;
   const canHire = mayHire(thread, me);
   const dial = () =>
     Linking.openURL(`tel:${phone}`).catch(() => toast(t('common.failed'), { tone: 'danger' }));
   return [
     canHire && { icon: 'person', title: t('chat.menu.profile'), go: () => goTo('ProDetail', { id }) },
-    canHire && !isOfferNext(thread, me) && { icon: 'briefcase', title: t('chat.menu.offer'), go: () => goTo('Offer', { proId: id }) },
+    canHire &&
+      !isOfferNext(thread, me) && {
+        icon: 'briefcase',
+        title: t('chat.menu.offer'),
+        go: () => goTo('Offer', { proId: id }),
+      },
     phone && { icon: 'device-mobile', title: t('chat.menu.dial', { phone: formatPhone(phone) }), go: dial },
     me.status === 'active'
       ? {
