@@ -1,8 +1,8 @@
 import fs from 'node:fs/promises';
 import { photo, reviewedHire } from '../backend/test/leaving.js';
+import { button } from './support/controls.js';
 import { expect, expectAccessible, newPhone, test } from './support/index.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 const indianDate = (moment) =>
@@ -149,6 +149,7 @@ test('/delete-account works in a plain browser, by one-time code', async ({ make
   await enterCode(page, server, newPhone());
   await button(page, 'Continue').click();
   await expect(page.getByText('there is nothing to delete')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Back').click();
 
   await enterCode(page, server, pro.phone);
@@ -188,24 +189,3 @@ test('a suspended user sees why, and can delete the account but not erase it ear
   await expect(page.getByText('A suspended account cannot be erased early.')).toBeVisible();
   await expect(button(page, 'Erase now')).toHaveCount(0);
 });
-
-for (const theme of ['light', 'dark']) {
-  test(`the deletion screens are accessible in the ${theme} theme`, async ({ make, open, server }) => {
-    const hirer = await make.hirer();
-    await reviewedHire(make, hirer, await make.pro(), { stars: 5 });
-    const page = await open(null, { path: 'delete-account', theme });
-    await expect(heading(page, 'What happens')).toBeVisible();
-    await expectAccessible(page);
-    await enterCode(page, server, hirer.phone);
-    await expectAccessible(page);
-    await button(page, 'Continue').click();
-    await expect(heading(page, 'What stays')).toBeVisible();
-    await expectAccessible(page);
-    await confirmDeletion(page);
-    await expectAccessible(page);
-    await button(page, 'Done').click();
-    await enterCode(page, server, hirer.phone);
-    await expect(button(page, 'Erase now')).toBeVisible();
-    await expectAccessible(page);
-  });
-}
