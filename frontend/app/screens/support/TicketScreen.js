@@ -2,7 +2,16 @@ import { ticketInput } from '@cook/rules';
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { api, useApiQuery, useMe } from '../../api';
-import { Button, hasData, IconButton, Input, QueryState, Screen, Text } from '../../components';
+import {
+  Button,
+  hasData,
+  IconButton,
+  MessageBubble,
+  MessageField,
+  QueryState,
+  Screen,
+  Text,
+} from '../../components';
 import { useAction, useAppForm, useLeaveGuard } from '../../forms';
 import { t } from '../../locales';
 import { formatRecent, joinFacts } from '../../locales/format';
@@ -11,12 +20,11 @@ import { standingOf, titleOf } from '../moderation/wording';
 function Message({ message: { sender, text, createdAt }, mine }) {
   const signature = sender !== 'user' && t(`support.sender.${sender}`);
   return (
-    <View
-      className={`max-w-[85%] rounded-result px-3.5 py-2 ${mine ? 'self-end bg-tint' : 'self-start bg-card'}`}
-    >
-      <Text selectable>{text ?? t('support.acknowledgement')}</Text>
-      <Text variant="small">{joinFacts(signature, formatRecent(createdAt))}</Text>
-    </View>
+    <MessageBubble
+      mine={mine}
+      text={text ?? t('support.acknowledgement')}
+      caption={joinFacts(signature, formatRecent(createdAt))}
+    />
   );
 }
 
@@ -48,17 +56,25 @@ function Reply({ id }) {
     onSuccess: () => form.reset({ text: '' }),
   });
   useLeaveGuard(form);
+  const { error, ...field } = form.field('text');
   return (
-    <View className="flex-row items-start gap-2">
-      <Input grow name={t('support.message')} placeholder={t('support.message')} {...form.field('text')} />
-      <IconButton
-        icon="paper-airplane"
-        variant="filled"
-        label={t('support.send')}
-        disabled={form.busy || !form.values.text.trim()}
-        onPress={form.submit}
-      />
-    </View>
+    <>
+      {error ? (
+        <Text variant="small" tone="danger" role="alert">
+          {error}
+        </Text>
+      ) : null}
+      <View className="flex-row items-end gap-2">
+        <MessageField name={t('support.message')} {...field} />
+        <IconButton
+          icon="paper-airplane"
+          variant="filled"
+          label={t('support.send')}
+          disabled={form.busy || !field.value.trim()}
+          onPress={form.submit}
+        />
+      </View>
+    </>
   );
 }
 

@@ -6,12 +6,12 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { Platform, ScrollView } from 'react-native';
 import {
-  act,
   fireEvent,
   HIRER,
   MODERATOR,
   NO_REPLY,
   pageOf,
+  perform,
   PRO,
   renderApp,
   screen,
@@ -35,7 +35,7 @@ const bodies = (server, route) => server.sent(route).map(({ body }) => body);
 /** Presses the open dialog's button, which may have the same name as the one that opened it. */
 async function agree(name) {
   await screen.findByRole('button', { name: 'Cancel' });
-  await act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
+  await perform(() => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
 }
 
 describe('ID Upload', () => {
@@ -43,7 +43,7 @@ describe('ID Upload', () => {
     await screen.findByText('Kind of ID');
     if (Platform.OS === 'ios') await tap(/Kind of ID/);
     const { children, onValueChange } = screen.UNSAFE_getByType(Picker).props;
-    await act(async () =>
+    await perform(() =>
       onValueChange(
         null,
         children.findIndex((item) => item.props.label === label),
@@ -83,7 +83,7 @@ describe('ID Upload', () => {
     const server = await renderApp({ as: PRO, screen: 'IdUpload', replies });
     await shown('Waiting for a moderator');
     server.reply('GET /me/verification', { ...submitted, status: 'rejected', reason: 'Too dark' });
-    await act(async () => socketServer.emit('verification.updated', { status: 'rejected' }));
+    await perform(() => socketServer.emit('verification.updated', { status: 'rejected' }));
     await shown('Not accepted: Too dark');
     await shown('Send for checking');
   });
@@ -139,7 +139,7 @@ test('Support keeps a message that failed, marks its first reply as automatic, a
   expect(bodies(server, 'POST /support/tickets')).toEqual(Array(2).fill({ text: 'Help me' }));
 
   server.reply('GET /support/tickets/:id', ticketOf(...opening, ['moderator', 'How can we help?']));
-  await act(async () => socketServer.emit('ticket.updated', { id: ID }));
+  await perform(() => socketServer.emit('ticket.updated', { id: ID }));
   const answer = await screen.findByText('How can we help?');
   ScrollView.prototype.scrollToEnd.mockClear();
   fireEvent(answer, 'contentSizeChange', 390, 900);
