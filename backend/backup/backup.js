@@ -1,5 +1,6 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { istTime } from '@cook/rules';
 import { deletionsBeside } from '../services/deletion-log.js';
 import { flush, flushTree } from '../services/flush.js';
 import { diskFiles } from '../services/files.js';
@@ -72,13 +73,18 @@ export async function makeBackup(ctx) {
   return folder;
 }
 
+/** Requests wait while the tables are read, so it is done in the small hours unless a night was missed. */
+function isDue(now, lastMadeAt) {
+  const inSmallHours = istTime(now) >= '02:00' && istTime(now) < '05:00';
+  return now - lastMadeAt >= (inSmallHours ? 3 : 27) * HOUR_MS;
+}
+
 /** The embedded database cannot be opened by another process, so its own server backs it up each day. */
 async function backUpIfDue(ctx) {
   await expireBackups(ctx);
   if (ctx.config.databaseUrl || ctx.config.demo) return;
   const newest = await newestBackup(ctx.config.backupDir);
-  // Half an hour short of a day, or the hourly check would find it not quite due and slip an hour daily.
-  if (newest && ctx.now() - newest.madeAt < 23.5 * HOUR_MS) return;
+  if (newest && !isDue(ctx.now(), newest.madeAt)) return;
   // An empty start after a lost disk must not become the newest backup.
   if (!(await ctx.db.selectFrom('users').select('id').limit(1).executeTakeFirst())) return;
   await makeBackup(ctx);
