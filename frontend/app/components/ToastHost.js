@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { Pressable, View } from 'react-native';
+import { useOnline } from '../api/useOnline';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { hideToast, useToast } from './toast';
@@ -40,6 +41,8 @@ function Toast({ text, icon, tone = 'plain', onPress }) {
 
 export function ToastHost() {
   const shown = useToast((state) => state.shown);
+  // Offline, a banner pushes the title down.
+  const belowTitle = useOnline() ? 'mt-16' : 'mt-[88px]';
 
   useEffect(() => {
     if (!shown) return undefined;
@@ -53,7 +56,7 @@ export function ToastHost() {
       {/* It clears the title and Back. One that leads nowhere lets taps through to what is under it. */}
       <View
         role="alert"
-        className="mt-16 w-full max-w-column px-4"
+        className={`w-full max-w-column px-4 ${belowTitle}`}
         style={{ pointerEvents: shown.onPress ? 'auto' : 'none' }}
       >
         <Toast {...shown} />
