@@ -4,8 +4,8 @@ import { cards, choose, expectListed, filterBy, hours, review } from './support/
 import { expect, inDays, test } from './support/index.js';
 
 const NOBODY = 'No one nearby yet — widen the radius.';
-// These are read when the socket connects, whatever is on the screen.
-const BADGES = ['/me', '/conversations', '/notifications'];
+// These are read when the socket connects, or by Home just after it is drawn.
+const NOT_THE_SEARCH = ['/me', '/conversations', '/notifications', '/jobs/mine'];
 const searchBox = (page) => page.getByRole('textbox', { name: 'Name or cuisine' });
 
 test('check 3: a verified cook at 4 km is absent within 2 km, and listed within 5', async ({
@@ -243,7 +243,7 @@ test('four whole cards fit the screen, and each page is one request', async ({ m
   const requests = [];
   page.on('request', (request) => {
     const { pathname } = new URL(request.url());
-    if (request.resourceType() === 'xhr' && !BADGES.includes(pathname)) requests.push(pathname);
+    if (request.resourceType() === 'xhr' && !NOT_THE_SEARCH.includes(pathname)) requests.push(pathname);
   });
   await page.getByRole('tab', { name: 'Search' }).click();
   for (const number of [1, 2, 3, 4]) {

@@ -40,7 +40,7 @@ export function draftOf(profile) {
 }
 
 /** What is saved. A rate whose category was unticked is cleared, since its field is no longer shown. */
-export function profileOf(draft) {
+function profileOf(draft) {
   const clearedRates = foreignTo(draft.categories, 'units').map((unit) => [RATE_FIELDS[unit], null]);
   const availability = draft.availability.flatMap(({ weekdays, startTime, endTime }) =>
     weekdays.map((weekday) => ({ weekday, startTime, endTime })),
