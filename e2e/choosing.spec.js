@@ -63,7 +63,7 @@ test('Compare marks the best values, says who is free, and leads to an invitatio
     ['maxGuests', 'Anil: 500 (best)'],
     ['distance', /^Anil: .* km \(best\)/],
     ['free', 'Anil: Free (best)'],
-    ['free', 'Joseph: 75% of it'],
+    ['free', 'Joseph: 3 of 4 hours'],
   ]) {
     await expect(cell(page, row, name)).toBeVisible();
   }

@@ -1,9 +1,9 @@
 export const EARTH_RADIUS_KM = 6371.0087714;
 
 /** Cells of 0.0025°, about 275 m. */
-export const CELLS_PER_DEGREE = 400;
+const CELLS_PER_DEGREE = 400;
 
-export const cellOf = (degrees) => Math.round(degrees * CELLS_PER_DEGREE);
+const cellOf = (degrees) => Math.round(degrees * CELLS_PER_DEGREE);
 
 /** The grid point that stands for a home in every distance, filter and pin, so nobody can work the home out. */
 export const snap = ({ lat, lng }) => ({

@@ -9,7 +9,7 @@ const snakeCase = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowe
 const bigIntsAsText = (_, value) => (typeof value === 'bigint' ? String(value) : value);
 
 /** Inserts rows that share their keys in one statement, which is many times quicker than parameters. */
-export async function insertMany(db, table, rows) {
+async function insertMany(db, table, rows) {
   if (!rows.length) return;
   const keys = Object.keys(rows[0]);
   const names = keys.map(snakeCase);

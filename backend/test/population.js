@@ -169,7 +169,7 @@ export function sampleSearch(d, towns) {
   };
 }
 
-export const presetRange = (name) => ({
+const presetRange = (name) => ({
   from: rules.TIME_PRESETS[name].startTime,
   to: rules.TIME_PRESETS[name].endTime,
 });

@@ -3,7 +3,9 @@ import os from 'node:os';
 import path from 'node:path';
 
 const made = [];
-process.on('exit', () => made.forEach((folder) => fs.rmSync(folder, { recursive: true, force: true })));
+// A server that is being killed may still write there for a moment.
+const remove = (folder) => fs.rmSync(folder, { recursive: true, force: true, maxRetries: 5 });
+process.on('exit', () => made.forEach(remove));
 
 /** An empty folder that is removed when this process ends. */
 export function tempFolder() {

@@ -3,7 +3,7 @@ import { LIMITS } from '../limits.js';
 import { person } from './account.js';
 import * as field from './fields.js';
 
-export const chatMessage = z.object({
+const chatMessage = z.object({
   id: z.string(),
   conversationId: z.string(),
   position: z.int().describe('1, 2, 3 and so on within the thread, with no gaps'),
@@ -44,7 +44,7 @@ export const chatMessagesQuery = z.object({
 
 export const readMarkInput = z.object({ position: field.whole(0, 2 ** 31 - 1) });
 
-export const chatMessageInput = z
+const chatMessageInput = z
   .object({
     conversationId: field.id,
     clientId: field.id,

@@ -117,5 +117,5 @@ export const ownProfile = z.object({
   visible: z.boolean(),
 });
 
-export const MEDIA_KINDS = ['avatar', 'gallery', 'id_doc', 'chat'];
+const MEDIA_KINDS = ['avatar', 'gallery', 'id_doc', 'chat'];
 export const uploadQuery = z.object({ kind: field.oneOf(MEDIA_KINDS) });

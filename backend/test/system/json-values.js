@@ -45,7 +45,7 @@ function text({ format, pattern, minLength, maxLength = 30 }, known) {
 }
 
 /** Values that fit a JSON schema. `known` has the ids of real rows, and usual values by field name. */
-export function fitting(schema, known) {
+function fitting(schema, known) {
   const options =
     schema.anyOf ?? schema.oneOf ?? (Array.isArray(schema.type) && schema.type.map((type) => ({ type })));
   if (options) return fc.oneof(...options.map((option) => fitting(option, known)));

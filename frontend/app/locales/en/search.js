@@ -140,7 +140,7 @@ export default {
     yes: 'Yes',
     notYet: 'Not yet',
     free: 'Free',
-    partly: '%{percent}% of it',
+    partly: '%{free} of %{wanted} hours',
     busy: 'Not free',
     noSchedule: 'Ask them',
     invite: 'Invite',

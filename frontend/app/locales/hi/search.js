@@ -141,7 +141,7 @@ export default {
     yes: 'हाँ',
     notYet: 'अभी नहीं',
     free: 'ख़ाली',
-    partly: '%{percent}% समय',
+    partly: '%{wanted} में से %{free} घंटे',
     busy: 'ख़ाली नहीं',
     noSchedule: 'पूछ लें',
     invite: 'बुलाएँ',

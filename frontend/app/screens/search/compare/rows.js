@@ -1,4 +1,14 @@
-import { CATEGORIES, eventEstimate, LEVELS, overlapShare, rateFor, weekOf } from '@cook/rules';
+import {
+  CATEGORIES,
+  eventEstimate,
+  LEVELS,
+  overlapShare,
+  rateFor,
+  STEP_MINUTES,
+  stepCount,
+  wantedWeek,
+  weekOf,
+} from '@cook/rules';
 import { t, term } from '../../../locales';
 import { formatDistance, formatMoney, formatNumber, formatYears } from '../../../locales/format';
 import { factWords, workingDays } from '../proFacts';
@@ -15,10 +25,9 @@ function freeCell(pro, { windows }) {
   const share = overlapShare(weekOf(pro.availability), windows);
   if (share === 0) return { text: t('search.compare.busy'), merit: 0 };
   if (share === 1) return { text: t('search.compare.free'), icon: 'check', merit: 1 };
-  return {
-    text: t('search.compare.partly', { percent: Math.max(1, Math.floor(share * 100)) }),
-    merit: share,
-  };
+  const wanted = (stepCount(wantedWeek(windows)) * STEP_MINUTES) / 60;
+  const hours = { free: formatNumber(share * wanted), wanted: formatNumber(wanted) };
+  return { text: t('search.compare.partly', hours), merit: share };
 }
 
 /**

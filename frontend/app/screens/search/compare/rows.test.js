@@ -53,7 +53,7 @@ test('it says who is free for all, some or none of the wanted time', () => {
   const windows = searchWindows({ weekday: 6, from: '17:00', to: '21:00' });
   expect(texts('free', pros, { windows, when: 'Sat' })).toEqual([
     'Free',
-    '75% of it',
+    '3 of 4 hours',
     'Not free',
     'Ask them',
   ]);
