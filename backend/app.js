@@ -1,9 +1,9 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { LIMITS } from '@cook/rules';
 import Fastify from 'fastify';
+import helmet from 'helmet';
 import { answerError, answerErrors } from './http/errors.js';
 import { readJsonBodies } from './http/json.js';
 import { serveOpenApi } from './http/openapi.js';
@@ -34,10 +34,12 @@ export async function buildApp(ctx) {
   answerErrors(app, ctx);
   if (ctx.log.isLevelEnabled('debug')) logRequests(app, ctx.log);
   readJsonBodies(app);
-  await app.register(helmet, {
+  // Made once: Fastify's plug-in for it would make it anew for each request.
+  const addSecurityHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     crossOriginResourcePolicy: { policy: 'cross-origin' },
   });
+  app.addHook('onRequest', (request, reply, done) => addSecurityHeaders(request.raw, reply.raw, done));
   // Tokens travel in a header, never a cookie, so another origin gains nothing by being let in.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: 86_400 });
   await app.register(compress, {
