@@ -87,7 +87,10 @@ test('a cook sees what the profile lacks, and a tap leads to just that part', as
   await expect(button(page, 'Say what you charge')).toBeHidden();
 });
 
-test('food photos are added before the profile is first saved', async ({ make, open }) => {
+test('food photos are added before the profile is first saved, and outlast a reload', async ({
+  make,
+  open,
+}) => {
   const pro = await make.signIn();
   await pro.put('/me', { role: 'pro', name: 'Sunita', location: make.at(), acceptedTerms: true });
   const page = await open(pro);
@@ -96,6 +99,8 @@ test('food photos are added before the profile is first saved', async ({ make, o
     mimeType: 'image/jpeg',
     buffer: await picture(),
   });
+  await expect(page.getByRole('img', { name: 'Food photo 1' })).toBeVisible();
+  await page.reload();
   await expect(page.getByRole('img', { name: 'Food photo 1' })).toBeVisible();
 
   await tick(page, 'House Cook');

@@ -94,6 +94,7 @@ const terms = {
   guestCount: null,
   rate: 7500,
   rateUnit: 'month',
+  hirerPlace: null,
   createdAt,
 };
 

@@ -5,7 +5,15 @@ import { MENU_TYPES } from '../lists.js';
 import { END_REASONS, statusesOf } from '../moves.js';
 import { person } from './account.js';
 import * as field from './fields.js';
-import { endTimeOf, hoursProblems, job, scheduleFields, unitProblem, unusedJobFields } from './job.js';
+import {
+  endTimeOf,
+  hoursProblems,
+  job,
+  jobHeading,
+  scheduleFields,
+  unitProblem,
+  unusedJobFields,
+} from './job.js';
 import { proCard } from './profile.js';
 
 const text = z.string().nullable();
@@ -81,6 +89,10 @@ const terms = {
   guestCount: z.int().nullable(),
   rate: z.int().nullable(),
   rateUnit: text,
+  hirerPlace: z
+    .object({ locality: z.string(), distanceKm: z.number() })
+    .nullable()
+    .describe('For the professional, while an offer is open or the hire made from it is active'),
   createdAt: field.moment,
 };
 
@@ -113,12 +125,14 @@ const party = person.extend({
   phone: z.string().optional().describe('Only while the hire is active, and for 30 days after it completes'),
 });
 
+export const hiredJob = jobHeading.extend(job.pick({ status: true, recurring: true, locality: true }).shape);
+
 export const hire = z.object({
   ...terms,
   hirer: party,
   pro: party,
   jobId: text,
-  job: job.pick({ title: true, status: true, recurring: true, locality: true }).nullable(),
+  job: hiredJob.nullable(),
   status: z.enum(statusesOf('hire')),
   completedAt: field.moment.nullable(),
   endedBy: z.enum(['hirer', 'pro']).nullable(),

@@ -170,7 +170,26 @@ export const job = z.object({
     .optional(),
 });
 
-/** The open applications that a change would end. `name` is the applicant's, or the job's title. */
+/** A job's title, with the details that a proposed title is made of, so that each reader's app can word it. */
+export const jobHeading = job.pick({
+  title: true,
+  category: true,
+  guestCount: true,
+  level: true,
+  venueType: true,
+  meals: true,
+  workType: true,
+  occasion: true,
+});
+
+/** The open applications that a change would end. A hirer is told the applicant's `name`, and a professional the `job`. */
 export const changeEffect = z.object({
-  ending: z.array(z.object({ applicationId: z.string(), name: z.string(), reason: z.enum(MISFITS) })),
+  ending: z.array(
+    z.object({
+      applicationId: z.string(),
+      name: z.string().optional(),
+      job: jobHeading.optional(),
+      reason: z.enum(MISFITS),
+    }),
+  ),
 });

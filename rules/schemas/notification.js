@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { person } from './account.js';
 import * as field from './fields.js';
+import { jobHeading } from './job.js';
 
 export const NOTIFICATION_TYPES = [
   'application.new',
@@ -38,7 +39,7 @@ export const notification = z.object({
   type: z.enum(NOTIFICATION_TYPES),
   payload: z.record(z.string(), z.string().nullable()),
   actor: person.nullable(),
-  jobTitle: z.string().nullable(),
+  job: jobHeading.nullable(),
   readAt: field.moment.nullable(),
   createdAt: field.moment,
 });

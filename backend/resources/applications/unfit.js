@@ -1,6 +1,7 @@
 // What a change to a job or a profile does to open applications. Hires already made stay.
 import { misfit, MISFITS } from '@cook/rules';
 import { sql } from 'kysely';
+import { headingOfJob } from '../jobs/heading.js';
 import { endApplications, isOpen } from './ending.js';
 
 /**
@@ -14,8 +15,8 @@ async function openApplications(ctx, which) {
     .innerJoin('jobs', 'jobs.id', 'applications.jobId')
     .innerJoin('profiles', 'profiles.userId', 'applications.proId')
     .innerJoin('users', 'users.id', 'applications.proId')
-    .select(['applications.id', 'users.name', 'title', 'category', 'guestCount', 'menuType'])
-    .select(['categories', 'maxGuests', 'menuTypes'])
+    .select(['applications.id', 'users.name', 'category', 'guestCount', 'menuType'])
+    .select(['categories', 'maxGuests', 'menuTypes', headingOfJob.as('job')])
     .orderBy('applications.seq')
     .execute();
 }
@@ -30,7 +31,7 @@ export async function unfitAfterJobChange(ctx, job) {
 export async function unfitAfterProfileChange(ctx, profile) {
   const open = await openApplications(ctx, sql`applications.pro_id = ${profile.userId}`);
   return unfitOnly(
-    open.map((row) => ({ applicationId: row.id, name: row.title, reason: misfit(profile, row) })),
+    open.map((row) => ({ applicationId: row.id, job: row.job, reason: misfit(profile, row) })),
   );
 }
 

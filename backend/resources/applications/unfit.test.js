@@ -57,9 +57,11 @@ test("so does a profile's, and hires already made stay", async () => {
   await make.hire(hirer, pro, PARTY);
   const { id } = await apply();
   const changed = { ...PROFILE, categories: ['house_cook'] };
-  assert.deepEqual(await pro.post('/me/profile/preview', changed), {
-    ending: [{ applicationId: id, name: 'Birthday lunch', reason: 'unfit_category' }],
-  });
+  const { ending } = await pro.post('/me/profile/preview', changed);
+  assert.deepEqual(
+    ending.map(({ applicationId, job, reason }) => [applicationId, job.title, reason]),
+    [[id, 'Birthday lunch', 'unfit_category']],
+  );
   await pro.put('/me/profile', changed);
   assert.deepEqual(await latest(hirer), ['application.withdrawn', 'unfit_category']);
   assert.equal((await pro.get('/hires')).items[0].status, 'active');

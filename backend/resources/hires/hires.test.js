@@ -12,6 +12,16 @@ async function hired(jobFields) {
   return { make, hirer, pro, hire: await make.hire(hirer, pro, jobFields) };
 }
 
+test("a hire and its notification carry what the job's title was proposed from", async () => {
+  const make = world.patch();
+  const [hirer, pro] = [await make.hirer(), await make.pro()];
+  await make.hire(hirer, pro, { title: 'House Cook: Lunch', meals: ['lunch'] });
+  for (const list of ['/hires', '/notifications']) {
+    const { title, category, meals } = (await pro.get(list)).items[0].job;
+    assert.deepEqual([title, category, meals], ['House Cook: Lunch', 'house_cook', ['lunch']]);
+  }
+});
+
 test('from a search to a review', async () => {
   const make = world.patch();
   const [hirer, pro] = [await make.hirer(), await make.pro({ km: 4, rateMonthly: '7,500' })];

@@ -1,9 +1,11 @@
-import { sharesPhone } from '@cook/rules';
+import { hiredJob, sharesPhone } from '@cook/rules';
 import { sql } from 'kysely';
 import { newestFirst } from '../../database/paging.js';
 import { notFound } from '../../refusal.js';
+import { jobObject } from '../jobs/heading.js';
 import { otherRole, otherSide, ownSide } from '../moves.js';
 import { personAt, presentPerson } from '../people/people.js';
+import { locationAt, presentWhereabouts } from '../people/whereabouts.js';
 
 const selectOwnHires = (ctx) =>
   ctx.db
@@ -12,8 +14,9 @@ const selectOwnHires = (ctx) =>
     .select([
       personAt('hires.hirerId').as('hirer'),
       personAt('hires.proId').as('pro'),
+      locationAt('hires.hirerId').as('hirerPlace'),
       sql`(select phone from users where id = ${sql.ref(`hires.${otherSide(ctx)}`)})`.as('otherPhone'),
-      sql`(select json_build_object('title', title, 'status', status, 'recurring', recurring, 'locality', locality)
+      sql`(select ${jobObject(Object.keys(hiredJob.shape))}
            from jobs where id = job_id and deleted_at is null)`.as('job'),
       sql`(select json_build_object('id', id, 'stars', stars, 'text', text, 'createdAt', created_at)
            from reviews where hire_id = hires.id)`.as('review'),
@@ -32,6 +35,7 @@ function present(ctx, row) {
     proId: pro.id,
     job: row.hirer && row.job,
     jobId: row.hirer && row.job && row.jobId,
+    hirerPlace: row.status === 'active' && !row.jobId ? presentWhereabouts(ctx, row.hirerPlace) : null,
     endReason: other && row.endReason,
     review: row.hirer && row.review,
     canReview: ctx.user.role === 'hirer' && row.status === 'completed' && !row.reviewed && Boolean(other),

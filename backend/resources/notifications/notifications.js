@@ -4,6 +4,7 @@ import { createBacklog } from '../../database/backlog.js';
 import { countOf, newestFirst } from '../../database/paging.js';
 import { afterCommit } from '../../database/transaction.js';
 import { publish } from '../../services/realtime.js';
+import { headingOfJob } from '../jobs/heading.js';
 import { personAt, presentPerson } from '../people/people.js';
 
 const selectNotifications = (ctx) =>
@@ -12,14 +13,14 @@ const selectNotifications = (ctx) =>
     .selectAll()
     .select([
       personAt('notifications.actorId').as('actor'),
-      sql`(select title from jobs join users on users.id = hirer_id
-           where jobs.id = job_id and users.status <> 'deleted')`.as('jobTitle'),
+      sql`(select ${headingOfJob} from jobs join users on users.id = hirer_id
+           where jobs.id = job_id and users.status <> 'deleted')`.as('job'),
     ]);
 
 const present = (row) => ({
   ...row,
   actor: row.actorId || row.payload.by ? presentPerson(row.actor) : null,
-  payload: { ...row.payload, jobId: row.jobTitle && row.jobId },
+  payload: { ...row.payload, jobId: row.job && row.jobId },
 });
 
 async function announce(ctx, ids) {

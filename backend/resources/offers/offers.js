@@ -10,6 +10,7 @@ import { requireFit, requireStartDate } from '../jobs/jobs.js';
 import { lockDealing, nextStatus, otherSide, ownSide } from '../moves.js';
 import { notify, toOtherSide } from '../notifications/notifications.js';
 import { lockPair, personAt, presentPerson, reachableBy } from '../people/people.js';
+import { locationAt, presentWhereabouts } from '../people/whereabouts.js';
 import { requireOwnProfile } from '../profiles/own-profile.js';
 import { requireVisiblePro } from '../profiles/pros.js';
 
@@ -19,21 +20,31 @@ const selectOwnOffers = (ctx) =>
   ctx.db
     .selectFrom('offers')
     .selectAll()
-    .select([personAt('offers.hirerId').as('hirer'), personAt('offers.proId').as('pro')])
+    .select([
+      personAt('offers.hirerId').as('hirer'),
+      personAt('offers.proId').as('pro'),
+      locationAt('offers.hirerId').as('hirerPlace'),
+    ])
     .where(ownSide(ctx), '=', ctx.user.id)
     .where(reachableBy(ctx.user.id, `offers.${otherSide(ctx)}`));
 
-const present = (offer) => ({ ...offer, hirer: presentPerson(offer.hirer), pro: presentPerson(offer.pro) });
+const present = (ctx, offer) => ({
+  ...offer,
+  hirer: presentPerson(offer.hirer),
+  pro: presentPerson(offer.pro),
+  // An old offer must not follow the hirer to a new home.
+  hirerPlace: offer.status === 'open' ? presentWhereabouts(ctx, offer.hirerPlace) : null,
+});
 
 const readOffer = async (ctx, id) =>
-  present(await selectOwnOffers(ctx).where('id', '=', id).executeTakeFirstOrThrow(notFound));
+  present(ctx, await selectOwnOffers(ctx).where('id', '=', id).executeTakeFirstOrThrow(notFound));
 
 export const listOffers = (ctx, { status, cursor }) =>
   newestFirst(
     selectOwnOffers(ctx).$if(Boolean(status), (query) => query.where('status', '=', status)),
     'seq',
     { cursor },
-    present,
+    (offer) => present(ctx, offer),
   );
 
 const tell = (ctx, offers, by, extra) =>

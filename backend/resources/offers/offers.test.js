@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
+import { snap } from '@cook/rules';
 import { inDays } from '../../test/remote-people.js';
 import { refused, startWorld } from '../../test/world.js';
 
@@ -29,6 +30,26 @@ test('an offer unlocks nothing until the professional accepts it', async () => {
   const [{ type, payload }] = (await hirer.get('/notifications')).items;
   assert.deepEqual([type, payload.hireId], ['offer.accepted', hire.id]);
   await refused(pro.post(`${url}/accept`), 409);
+});
+
+test("a professional learns the hirer's locality and grid distance, only while the work stands", async () => {
+  const make = world.patch();
+  const [hirer, pro] = [await make.hirer(), await make.pro({ km: 3 })];
+  const offer = await hirer.post('/offers', { proId: pro.id, category: 'house_cook', startDate: inDays(2) });
+  const seen = async (list) => (await pro.get(list)).items[0].hirerPlace;
+  const place = await seen('/offers');
+  assert.deepEqual(Object.keys(place), ['locality', 'distanceKm']);
+  assert.equal(place.locality, hirer.location.locality);
+  assert.equal(Math.round(place.distanceKm), 3);
+
+  const cell = snap(hirer.location);
+  await hirer.put('/me', { location: { ...hirer.location, lat: cell.lat + 0.001, lng: cell.lng - 0.001 } });
+  assert.deepEqual(await seen('/offers'), place);
+
+  const hire = await pro.post(`/offers/${offer.id}/accept`);
+  assert.deepEqual([await seen('/offers'), await seen('/hires')], [null, place]);
+  await hirer.post(`/hires/${hire.id}/complete`);
+  assert.equal(await seen('/hires'), null);
 });
 
 test("an offer's days and hours carry over to the hire", async () => {

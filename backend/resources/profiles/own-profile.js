@@ -7,10 +7,23 @@ import { lockCaller } from '../people/people.js';
 import { refreshListing } from '../search/listings.js';
 import { withStanding } from './cards.js';
 
-/** Selects the ids of a profile's gallery pictures, oldest first. */
-export const galleryIds = sql`array(
-  select id from media where owner_id = profiles.user_id and kind = 'gallery' order by seq
+/** Selects the ids of the gallery pictures of the user in column `ref`, oldest first. */
+const galleryIdsAt = (ref) =>
+  sql`array(
+  select id from media where owner_id = ${sql.ref(ref)} and kind = 'gallery' order by seq
 )`.as('galleryIds');
+
+export const galleryIds = galleryIdsAt('profiles.userId');
+
+/** Pictures can be added during sign-up, before there is a profile to list them. */
+export async function readOwnGallery(ctx) {
+  const user = await ctx.db
+    .selectFrom('users')
+    .select(galleryIdsAt('users.id'))
+    .where('id', '=', ctx.user.id)
+    .executeTakeFirstOrThrow(notFound);
+  return user.galleryIds.map(presentPicture);
+}
 
 export const findProfile = (ctx, userId) =>
   ctx.db.selectFrom('profiles').selectAll().where('userId', '=', userId).executeTakeFirst();

@@ -2,7 +2,7 @@ import * as rules from '@cook/rules';
 import { wholeList } from '../../database/paging.js';
 import { notFound } from '../../refusal.js';
 import { addFavourite, listFavourites, removeFavourite } from './favourites.js';
-import { previewProfileChange, readOwnProfile, saveProfile } from './own-profile.js';
+import { previewProfileChange, readOwnGallery, readOwnProfile, saveProfile } from './own-profile.js';
 import { originOf, readPros } from './pros.js';
 
 const own = { roles: ['pro'], evenWhen: ['onboarding'] };
@@ -34,6 +34,14 @@ export const routes = [
     body: rules.profileInput,
     reply: rules.changeEffect,
     handler: (ctx, { body }) => previewProfileChange(ctx, body),
+  },
+  {
+    method: 'GET',
+    url: '/me/gallery',
+    summary: 'Your gallery pictures, even before your profile is first saved',
+    ...own,
+    reply: rules.field.pageOf(rules.picture),
+    handler: async (ctx) => wholeList(await readOwnGallery(ctx)),
   },
   {
     method: 'GET',

@@ -26,6 +26,8 @@ export const formatRate = (amount, unit) => t(`common.per.${unit}`, { amount: fo
 export const formatDistance = (km) => t('common.km', { distance: Math.max(km, 0.1).toFixed(1) });
 export const formatYears = (count) => t('common.years', { count });
 export const formatGuests = (count) => t('common.guests', { count, number: formatNumber(count) });
+// In Hindi the word for guests changes before "for".
+export const formatForGuests = (count) => t('common.forGuests', { count, number: formatNumber(count) });
 
 const dateOf = (value) => (/^\d{4}-\d\d-\d\d$/.test(value) ? value : istDate(value));
 const spell = (date, pattern) => format(parseISO(date), pattern, { locale: DATE_LOCALES[currentLanguage()] });

@@ -46,6 +46,7 @@ export default {
   per: { day: '%{amount} a day', month: '%{amount} a month', plate: '%{amount} a plate' },
   years: { one: '1 year', other: '%{count} years' },
   guests: { one: '1 guest', other: '%{number} guests' },
+  forGuests: { one: 'for 1 guest', other: 'for %{number} guests' },
   everyDay: 'Every day',
   today: 'Today',
   yesterday: 'Yesterday',

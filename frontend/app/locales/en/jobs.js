@@ -58,7 +58,7 @@ export default {
   },
   amount: {
     unit: 'Counted by',
-    estimate: 'For %{guests}, about %{total}',
+    estimate: 'About %{total} %{forGuests}',
     askAgain: '%{earlier} does not carry over to %{category}. Enter the amount again.',
     leaveOut: 'Leave the amount out',
   },
@@ -72,7 +72,7 @@ export default {
     budget: 'Budget (optional)',
     words: 'How it reads',
     title: 'Title',
-    titleFor: '%{role} for %{guests}',
+    titleFor: '%{role} %{forGuests}',
     titleWanted: '%{role} wanted',
     description: 'More details (optional)',
     example: {

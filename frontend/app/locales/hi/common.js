@@ -41,6 +41,7 @@ export default {
   per: { day: '%{amount} प्रति दिन', month: '%{amount} महीना', plate: '%{amount} प्रति प्लेट' },
   years: { one: '1 साल', other: '%{count} साल' },
   guests: { one: '1 मेहमान', other: '%{number} मेहमान' },
+  forGuests: { one: '1 मेहमान के लिए', other: '%{number} मेहमानों के लिए' },
   everyDay: 'हर दिन',
   today: 'आज',
   yesterday: 'कल',

@@ -53,7 +53,7 @@ export default {
   },
   amount: {
     unit: 'किस हिसाब से',
-    estimate: '%{guests} के लिए लगभग %{total}',
+    estimate: '%{forGuests} लगभग %{total}',
     askAgain: '%{earlier} वाला दाम %{category} में नहीं चलता। रकम दोबारा लिखें।',
     leaveOut: 'रकम न लिखें',
   },
@@ -67,7 +67,7 @@ export default {
     budget: 'बजट (चाहें तो)',
     words: 'कुक को क्या दिखेगा',
     title: 'शीर्षक',
-    titleFor: '%{guests} के लिए %{role}',
+    titleFor: '%{forGuests} %{role}',
     titleWanted: '%{role} चाहिए',
     description: 'और जानकारी (चाहें तो)',
     example: {

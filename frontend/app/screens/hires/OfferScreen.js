@@ -47,6 +47,7 @@ function startingTerms(pro, params) {
   return {
     weekdays: MONDAY_TO_SATURDAY,
     startDate: null,
+    note: search.locality && t('hires.offer.venueNote', { place: search.locality }),
     ...given,
     category: pro.categories.includes(category) ? category : pro.categories[0],
   };
@@ -133,6 +134,7 @@ function OfferForm({ pro, params, onSent }) {
         <TextArea
           label={t('jobs.detail.note')}
           placeholder={t('hires.offer.noteExample')}
+          hint={t('hires.offer.placeShown', { place: location.locality })}
           limit={LIMITS.note}
           {...form.field('note')}
         />

@@ -1,12 +1,20 @@
 import { View } from 'react-native';
 import { Avatar, Text } from '../../components';
 import { t, term } from '../../locales';
-import { formatDate, formatRate, joinFacts } from '../../locales/format';
+import { formatDate, formatDistance, formatRate, joinFacts } from '../../locales/format';
 import { formatWhen, formatWork } from '../../locales/jobText';
-import { nameOf } from '../jobs/parts';
+import { Fact, nameOf } from '../jobs/parts';
+import { titleOf } from '../jobs/title';
 
 /** The other side of an offer or a hire. */
 export const otherSide = (deal, role) => (role === 'hirer' ? deal.pro : deal.hirer);
+
+/** A job has a place. An offer has only the hirer's, which is not always where the work is. */
+function whereText({ job, hirerPlace }) {
+  if (!hirerPlace) return job?.locality;
+  const { locality, distanceKm } = hirerPlace;
+  return joinFacts(t('hires.hirerIn', { place: locality }), formatDistance(distanceKm));
+}
 
 /** What an offer or a hire is for, beside the picture of `person`. */
 export function Terms({ deal, person }) {
@@ -15,7 +23,7 @@ export function Terms({ deal, person }) {
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1 gap-0.5">
-        <Text variant="label">{job?.title ?? formatWork(deal)}</Text>
+        <Text variant="label">{job ? titleOf(job) : formatWork(deal)}</Text>
         <Text variant="small">
           {joinFacts(
             job && formatWork(deal),
@@ -24,6 +32,7 @@ export function Terms({ deal, person }) {
             recurring && t('jobs.startsOn', { date: formatDate(deal.startDate) }),
           )}
         </Text>
+        <Fact icon="location">{whereText(deal)}</Fact>
         {rate ? <Text>{formatRate(rate, rateUnit)}</Text> : null}
       </View>
       <Avatar name={person.former ? null : nameOf(person)} url={person.avatarUrl} />

@@ -1,7 +1,8 @@
 import { daysAfter } from '@cook/rules';
 import { Linking } from 'react-native';
-import { HIRER, NO_REPLY, pageOf, PRO, renderApp, screen, tap, type } from '../../../test';
+import { act, HIRER, NO_REPLY, pageOf, PRO, renderApp, screen, tap, type } from '../../../test';
 import { APPLICANT, FORMER, HIRE, OFFER } from '../../../test/jobs';
+import { setLanguage } from '../../locales';
 
 const buttonNamed = (name) => screen.queryByRole('button', { name });
 const daysAgo = (days) => daysAfter(Date.now(), -days).toISOString();
@@ -66,6 +67,29 @@ test.each([
   await openHires(as, null, { 'GET /offers': pageOf([OFFER]) });
   await screen.findByText('₹7,500 a month');
   expect(['Accept', 'Decline', 'Withdraw'].filter(buttonNamed)).toEqual(moves);
+});
+
+test('a professional sees where the hirer is before answering an offer', async () => {
+  const offer = { ...OFFER, hirerPlace: { locality: 'Domlur', distanceKm: 2.34 } };
+  await openHires(PRO, null, { 'GET /offers': pageOf([offer]) });
+  expect(await screen.findByText('Hirer is in Domlur · 2.3 km')).toBeOnTheScreen();
+});
+
+test('an offer made from a search around a venue names the venue in its note', async () => {
+  await renderApp({
+    as: HIRER,
+    screen: 'Offer',
+    params: { proId: PRO.id, locality: 'Whitefield', lat: '12.97', lng: '77.75' },
+    replies: { 'GET /pros/:id': { ...APPLICANT.pro, favourite: false, canCall: false } },
+  });
+  expect(await screen.findByDisplayValue('The work is in Whitefield.')).toBeOnTheScreen();
+});
+
+test('a hire shows a proposed title in the reader’s language', async () => {
+  await openHires(PRO, { ...HIRE, job: { ...HIRE.job, title: 'House Cook: Breakfast, Lunch' } });
+  await screen.findByText('House Cook: Breakfast, Lunch');
+  await act(async () => setLanguage('hi'));
+  expect(await screen.findByText('घर का कुक: नाश्ता, दोपहर का खाना')).toBeOnTheScreen();
 });
 
 test('an offer that the professional does not fit says why, and cannot be sent', async () => {

@@ -2,15 +2,15 @@ import { CATEGORIES, defaultUnit, eventEstimate, readNumber, unitFits, unitProbl
 import { View } from 'react-native';
 import { ChipGroup, Input, Notice, Text, UsualRange } from '../../components';
 import { t, term, termOptions } from '../../locales';
-import { formatGuests, formatMoney, formatRate } from '../../locales/format';
+import { formatForGuests, formatMoney, formatRate } from '../../locales/format';
 
-/** "For 120 guests, about ₹66,000", when the rate is by the plate. */
+/** "About ₹66,000 for 120 guests", when the rate is by the plate. */
 export function estimateText(amount, unit, guests) {
   const total =
     [amount, guests].every((number) => Number.isInteger(number) && number > 0) &&
     eventEstimate({ amount, unit }, guests);
   return total
-    ? t('jobs.amount.estimate', { guests: formatGuests(guests), total: formatMoney(total) })
+    ? t('jobs.amount.estimate', { forGuests: formatForGuests(guests), total: formatMoney(total) })
     : null;
 }
 

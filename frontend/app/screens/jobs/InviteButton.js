@@ -2,6 +2,7 @@ import { api } from '../../api';
 import { Button, Tag, toast } from '../../components';
 import { useAction } from '../../forms';
 import { t } from '../../locales';
+import { titleOf } from './title';
 
 /** Asks `pro` to apply for `job`, and then says so in its place. */
 export function InviteButton({ job, pro, onDone, ...button }) {
@@ -18,7 +19,7 @@ export function InviteButton({ job, pro, onDone, ...button }) {
     <Button
       size="small"
       label={t('jobs.invite.action')}
-      name={t('jobs.invite.named', { name: pro.name, job: job.title })}
+      name={t('jobs.invite.named', { name: pro.name, job: titleOf(job) })}
       busy={inviting.isPending}
       onPress={inviting.mutate}
       {...button}

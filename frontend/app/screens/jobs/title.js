@@ -1,7 +1,7 @@
 import { readNumber, unusedJobFields } from '@cook/rules';
 import { detailText } from '../../components';
 import { APP_LANGUAGES, inLanguage, t, term } from '../../locales';
-import { formatGuests } from '../../locales/format';
+import { formatForGuests } from '../../locales/format';
 
 /** The detail that says most about a job, for its title: the first of these that it has. */
 const TITLE_DETAILS = ['venueType', 'meals', 'workType', 'occasion'];
@@ -19,7 +19,7 @@ export function proposeTitle(draft) {
   const guests = readNumber(job.guestCount);
   const wanted =
     Number.isInteger(guests) && guests > 0
-      ? t('jobs.form.titleFor', { role, guests: formatGuests(guests) })
+      ? t('jobs.form.titleFor', { role, forGuests: formatForGuests(guests) })
       : role;
   const detail = titleDetail(job);
   if (detail) return `${wanted}: ${detail}`;

@@ -1,5 +1,6 @@
-import { NOTIFICATION_TYPES } from '@cook/rules';
+import { jobHeading, NOTIFICATION_TYPES } from '@cook/rules';
 import { act, fireEvent, HIRER, NO_REPLY, refuse, renderApp, screen, waitFor } from '../../../test';
+import { PARTY_JOB } from '../../../test/jobs';
 import { THREAD } from '../../../test/replies/chat';
 import { socketServer } from '../../../test/socketStandIn';
 import { getToken } from '../../api';
@@ -15,7 +16,7 @@ const NOTICE = {
   type: 'message.new',
   payload: { conversationId: THREAD.id },
   actor: THREAD.other,
-  jobTitle: null,
+  job: null,
   readAt: null,
   createdAt: '2027-01-05T06:00:00.000Z',
 };
@@ -35,6 +36,15 @@ test.each(NOTIFICATION_TYPES)('%s has words in both languages, and opens a scree
   }
   for (const payload of [{}, { jobId: 'job', ticketId: 'ticket', conversationId: 'thread' }])
     expect(ROUTES.map(({ name }) => name)).toContain(SUBJECTS[type].opens(payload)[0]);
+});
+
+test.each([
+  ['Party Cook for 40 guests: Birthday', '“40 मेहमानों के लिए पार्टी कुक: जन्मदिन”'],
+  ['Riya turns five', '“Riya turns five”'],
+])('a Hindi reader is told of the job “%s” as %s', (title, words) => {
+  setLanguage('hi');
+  const job = jobHeading.parse({ ...PARTY_JOB, title });
+  expect(describeNotification({ ...NOTICE, type: 'job.nearby', job }).text).toContain(words);
 });
 
 test('a row opens its subject and is marked as read', async () => {

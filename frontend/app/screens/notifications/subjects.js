@@ -5,6 +5,7 @@ import { ME_KEY } from '../../api/session';
 import { t } from '../../locales';
 import { goTo } from '../../navigation/goTo';
 import { nameOf } from '../chat/wording';
+import { titleOf } from '../jobs/title';
 
 const screen = (name) => () => [name];
 /** The subject may have gone since. `otherwise` is the list that it was on. */
@@ -12,7 +13,7 @@ const screenOf = (name, idField, otherwise) => (payload) =>
   payload[idField] ? [name, { id: payload[idField] }] : [otherwise];
 
 const applicants = screenOf('Applicants', 'jobId', 'MyJobs');
-const job = screenOf('JobDetail', 'jobId', 'Board');
+const jobDetail = screenOf('JobDetail', 'jobId', 'Board');
 const thread = screenOf('Conversation', 'conversationId', 'Chats');
 const hires = screen('Hires');
 const offers = () => ['Hires', { list: 'offers' }];
@@ -23,8 +24,8 @@ export const SUBJECTS = {
   'application.hired': { icon: 'check-circle', opens: hires },
   'application.declined': { icon: 'x-circle', opens: screen('Applications') },
   'application.withdrawn': { icon: 'undo', opens: applicants },
-  'invitation.new': { icon: 'mail', opens: job },
-  'job.nearby': { icon: 'location', opens: job },
+  'invitation.new': { icon: 'mail', opens: jobDetail },
+  'job.nearby': { icon: 'location', opens: jobDetail },
   'job.idle': { icon: 'clock', opens: applicants },
   'job.expired': { icon: 'clock', opens: applicants },
   'job.removed': { icon: 'alert', opens: screen('MyJobs') },
@@ -49,7 +50,7 @@ export const SUBJECTS = {
 
 const OPEN_WHEN_SUSPENDED = ['Chats', 'Conversation', 'Support', 'Ticket'];
 
-export function describeNotification({ type, actor, jobTitle, payload }) {
+export function describeNotification({ type, actor, job, payload }) {
   // A server that is newer than the app may have more types.
   if (!SUBJECTS[type]) return { icon: 'bell', text: t('notifications.other') };
   // An application that ended with its job was not turned down by anyone.
@@ -57,7 +58,7 @@ export function describeNotification({ type, actor, jobTitle, payload }) {
   const wording = endedWithJob ? 'application.ended' : type;
   const text = t(`notifications.says.${wording}`, {
     name: actor ? (actor.businessName ?? nameOf(actor)) : t('common.formerUser'),
-    job: jobTitle ? `“${jobTitle}”` : t('notifications.aJob'),
+    job: job ? `“${titleOf(job)}”` : t('notifications.aJob'),
   });
   return { icon: SUBJECTS[type].icon, text };
 }

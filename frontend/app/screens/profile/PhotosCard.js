@@ -2,17 +2,16 @@ import { LIMITS } from '@cook/rules';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { api, mediaUrl, refreshAll, uploadFile, useMe } from '../../api';
+import { api, mediaUrl, refreshAll, uploadFile, useApiQuery, useMe } from '../../api';
 import { Avatar, Button, Card, confirm, IconButton, PicturePicker, Text } from '../../components';
 import { useAction } from '../../forms';
 import { t } from '../../locales';
 
-function AddPictures({ kind, limit, label, onAdded }) {
+function AddPictures({ kind, limit, label }) {
   const [picking, setPicking] = useState(false);
   const upload = useAction(async (files) => {
     for (const file of files) {
-      const picture = await uploadFile(kind, file);
-      onAdded?.(picture);
+      await uploadFile(kind, file);
       // Each shows as it arrives, and stays if a later one fails.
       refreshAll();
     }
@@ -33,11 +32,8 @@ function AddPictures({ kind, limit, label, onAdded }) {
   );
 }
 
-function useRemovePicture(onRemoved) {
-  const removal = useAction(async (url) => {
-    await api.delete(url.split('?')[0]);
-    onRemoved(url);
-  });
+function useRemovePicture() {
+  const removal = useAction((url) => api.delete(url.split('?')[0]));
   return async (url) => {
     if (
       await confirm({
@@ -50,7 +46,7 @@ function useRemovePicture(onRemoved) {
   };
 }
 
-function Gallery({ pictures, onAdded, onRemove }) {
+function Gallery({ pictures, onRemove }) {
   const room = LIMITS.gallery - pictures.length;
   return (
     <>
@@ -78,9 +74,7 @@ function Gallery({ pictures, onAdded, onRemove }) {
           ))}
         </View>
       ) : null}
-      {room > 0 ? (
-        <AddPictures kind="gallery" limit={room} label={t('profile.photos.addGallery')} onAdded={onAdded} />
-      ) : null}
+      {room > 0 ? <AddPictures kind="gallery" limit={room} label={t('profile.photos.addGallery')} /> : null}
     </>
   );
 }
@@ -88,10 +82,8 @@ function Gallery({ pictures, onAdded, onRemove }) {
 export function PhotosCard({ profile }) {
   const { name, avatarUrl } = useMe();
   // During sign-up there is no profile yet to list the gallery.
-  const [added, setAdded] = useState([]);
-  const remove = useRemovePicture((url) =>
-    setAdded((pictures) => pictures.filter((kept) => kept.url !== url)),
-  );
+  const early = useApiQuery('/me/gallery', undefined, { enabled: !profile });
+  const remove = useRemovePicture();
 
   return (
     <Card icon="image" title={t('profile.photos.title')}>
@@ -108,11 +100,7 @@ export function PhotosCard({ profile }) {
           ) : null}
         </View>
       </View>
-      <Gallery
-        pictures={profile?.gallery ?? added}
-        onAdded={(picture) => setAdded((pictures) => [...pictures, picture])}
-        onRemove={remove}
-      />
+      <Gallery pictures={profile?.gallery ?? early.data?.items ?? []} onRemove={remove} />
       <Text variant="small">{t('profile.photos.note')}</Text>
     </Card>
   );

@@ -6,6 +6,7 @@ import { Button, confirm, hasData, QueryState, Screen, Text, toast } from '../..
 import { useAction, useAppForm, useLeaveGuard } from '../../forms';
 import { problemText, t } from '../../locales';
 import { LeaveSignUp } from '../auth/LeaveSignUp';
+import { titleOf } from '../jobs/title';
 import { changesOf, draftOf } from './draft';
 import { Preview } from './Preview';
 import { SECTIONS } from './sections';
@@ -16,7 +17,9 @@ async function confirmEffect(changed) {
   if (ending.length === 0) return true;
   return confirm({
     title: t('profile.effect.title', { count: ending.length }),
-    message: ending.map(({ name, reason }) => `${name}: ${problemText({ code: reason })}`).join('\n\n'),
+    message: ending
+      .map(({ job, reason }) => `${titleOf(job)}: ${problemText({ code: reason })}`)
+      .join('\n\n'),
     confirmLabel: t('profile.effect.confirm'),
     cancelLabel: t('common.discard.stay'),
     danger: true,

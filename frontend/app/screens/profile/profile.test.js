@@ -1,5 +1,6 @@
 import { Camera } from 'expo-camera';
 import { PRO, PROFILE, renderApp, screen, tap, type, waitFor } from '../../../test';
+import { JOB } from '../../../test/jobs';
 
 const GUESTS = 'Most guests you can cook for';
 
@@ -59,7 +60,9 @@ test.each([
 });
 
 test('the applications that a change would end are named before it is saved', async () => {
-  const ending = [{ applicationId: '1', name: 'Dinner for four', reason: 'unfit_category' }];
+  const ending = [
+    { applicationId: '1', job: { ...JOB, title: 'Dinner for four' }, reason: 'unfit_category' },
+  ];
   const server = await openEditor({ 'POST /me/profile/preview': { ending } });
   await tap('Chef', 'checkbox');
   await tap('House Cook', 'checkbox');

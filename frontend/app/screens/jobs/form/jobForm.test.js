@@ -101,7 +101,7 @@ test('stepping past 50 guests blocks saving, and the switch asks again for a bud
   expect(server.sent('POST /jobs')).toEqual([]);
 
   await type(BUDGET, '५००');
-  expect(screen.getByText('For 55 guests, about ₹27,500')).toBeOnTheScreen();
+  expect(screen.getByText('About ₹27,500 for 55 guests')).toBeOnTheScreen();
   expect(await publish(server)).toMatchObject({
     category: 'catering',
     title: 'Catering for 55 guests',
