@@ -52,3 +52,13 @@ test('with location refused, a PIN typed in Devanagari does instead', async ({ m
 
   expect(await saveLocation(page, hirer)).toMatchObject({ locality: 'Lajpat Nagar', city: 'Delhi' });
 });
+
+test('a Hindi reader types and reads a place in Devanagari', async ({ make, open }) => {
+  const page = await open(await make.hirer(), { path: 'location', language: 'hi' });
+  await page.getByRole('textbox').fill('कनॉट प्लेस');
+  await page
+    .getByTestId('place-result')
+    .filter({ hasText: /कनॉट प्लेस.*दिल्ली/ })
+    .click();
+  await expect(page.getByText('कनॉट प्लेस, दिल्ली')).toBeVisible();
+});

@@ -12,6 +12,8 @@ export * from './schemas/account.js';
 export * from './schemas/profile.js';
 
 // Places
+export * from './hindi-place-words.js';
+export * from './hindi-places.js';
 export * from './india.js';
 export * from './place.js';
 export * from './schemas/geo.js';

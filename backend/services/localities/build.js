@@ -1,7 +1,7 @@
 // Joins the three data packages into one index. Run as a program, it writes the index to the path given.
 import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { distanceKm, isInIndia } from '@cook/rules';
+import { distanceKm, hindiPlaceName, isInIndia } from '@cook/rules';
 import { crediblePopulation, groupBy, locateAreas, nearbyFinder, townRadiusKm } from './geography.js';
 import { otherNames } from './renamed.js';
 import { encodeRow } from './rows.js';
@@ -107,7 +107,10 @@ function buildIndex() {
   for (const area of areas) {
     const everydayNames = (everyday.get(area.pin) ?? []).map(({ name }) => name);
     const spot = addSpot(area, labelOf(area, everydayNames));
-    for (const name of everydayNames) addName(rows.urban, { spelling: name, name, kind: 'everyday', spot });
+    for (const name of everydayNames) {
+      for (const spelling of [name, hindiPlaceName(name)])
+        addName(rows.urban, { spelling, name, kind: 'everyday', spot });
+    }
     for (const office of area.offices) {
       const name = withoutCity(office.name, area.city);
       const list = office.isBranch && area.population < LARGE_CITY_POPULATION ? rows.rural : rows.urban;
@@ -123,7 +126,7 @@ function buildIndex() {
     const { name, aliases, isPart } = town;
     const spot = addSpot(town, name);
     const list = isPart ? rows.urban : rows.towns;
-    for (const spelling of [name, ...otherNames(name)]) {
+    for (const spelling of [name, hindiPlaceName(name), ...otherNames(name)]) {
       addName(list, { spelling, name, kind: isPart ? 'suburb' : 'town', spot });
     }
     for (const spelling of aliases) addName(list, { spelling, name, kind: 'alias', spot });

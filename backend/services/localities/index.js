@@ -5,6 +5,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { HINDI_PLACE_WORDS } from '@cook/rules';
 import { nearbyFinder } from './geography.js';
 import { isWholeCity, searchLocalities, toLocality } from './search.js';
 import { soundOf, toWords } from './spelling.js';
@@ -17,6 +18,7 @@ function cacheFile() {
   const hash = createHash('sha256');
   const sources = readdirSync(FOLDER).filter((name) => !name.endsWith('.test.js'));
   for (const name of sources.sort()) hash.update(readFileSync(path.join(FOLDER, name)));
+  hash.update(HINDI_PLACE_WORDS);
   return path.join(CACHE_FOLDER, `${hash.digest('hex').slice(0, 16)}.json`);
 }
 

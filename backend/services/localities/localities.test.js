@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { describe, test } from 'node:test';
-import { distanceKm, isInIndia } from '@cook/rules';
+import { distanceKm, hindiPlaceName, isInIndia } from '@cook/rules';
 import * as fc from 'fast-check';
 import { findLocalities, nameOfPoint, prepareLocalities } from './index.js';
 import { readLargeCities, readTowns } from './sources.js';
@@ -42,6 +42,7 @@ const WAYS_TO_TYPE = {
   },
   'a PIN': { 400076: 'Powai, Mumbai', '400 076': 'Powai, Mumbai', '४०००७६': 'Powai, Mumbai' },
   'Indian scripts': {
+    कानपुर: 'Kanpur, Kanpur',
     पीतमपुरा: 'Pitampura, Delhi',
     বেহালা: 'Behala, Kolkata',
     મણિનગર: 'Maninagar, Ahmedabad',
@@ -122,4 +123,17 @@ test('no place in the index lies outside India', async () => {
   const { spots } = JSON.parse(await readFile(await prepareLocalities(), 'utf8'));
   assert.ok(spots.length > 20_000);
   assert.ok(spots.every(isInIndia));
+});
+
+test('every everyday name has a Hindi spelling, and typing that finds it', async () => {
+  const missed = [];
+  for (const { name: city, neighbourhoods } of readLargeCities()) {
+    for (const { name } of neighbourhoods) {
+      const typed = `${hindiPlaceName(name)}, ${hindiPlaceName(city)}`;
+      assert.doesNotMatch(typed, /[a-z]/i);
+      const found = await findLocalities(typed);
+      if (!found.some((place) => place.locality === name && place.city === city)) missed.push(typed);
+    }
+  }
+  assert.deepEqual(missed, []);
 });

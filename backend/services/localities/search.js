@@ -1,4 +1,4 @@
-import { distanceKm } from '@cook/rules';
+import { distanceKm, hindiPlaceName } from '@cook/rules';
 import { matchNames } from './matching.js';
 import { readQuery } from './query.js';
 import { skeletonOf, soundOf, toWords } from './spelling.js';
@@ -72,8 +72,9 @@ function scoreReading(index, reading, context) {
 
   return matches.map(({ name, kind, slips, spot: spotAt }) => {
     const spot = index.spots[spotAt];
-    const spellingPoints =
-      (lettersOf(name).startsWith(typed) ? EXACT_SPELLING_POINTS : 0) - pointsPerSlip * slips;
+    const isExact =
+      lettersOf(name).startsWith(typed) || (slips === 0 && toWords(hindiPlaceName(name)).join('') === typed);
+    const spellingPoints = (isExact ? EXACT_SPELLING_POINTS : 0) - pointsPerSlip * slips;
     const score =
       spellingPoints +
       kindPoints({ name, kind }, spot, reading) +

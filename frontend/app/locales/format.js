@@ -1,4 +1,4 @@
-import { DAY_MS, istDate, istTime } from '@cook/rules';
+import { DAY_MS, hindiPlaceName, istDate, istTime } from '@cook/rules';
 import { format } from 'date-fns/format';
 import { enIN } from 'date-fns/locale/en-IN';
 import { hi } from 'date-fns/locale/hi';
@@ -88,7 +88,11 @@ export function formatWeekdays(weekdays) {
   return runs.flatMap((run) => (run.length > 2 ? `${run[0]}–${run.at(-1)}` : run)).join(', ');
 }
 
-export const formatPlace = ({ locality, city }) => [...new Set([locality, city])].filter(Boolean).join(', ');
+/** A locality, city or state in the reader's script. Places are stored and sent in Latin letters. */
+export const placeName = (name) => (name && currentLanguage() === 'hi' ? hindiPlaceName(name) : name);
+
+export const formatPlace = ({ locality, city }) =>
+  [...new Set([locality, city].map(placeName))].filter(Boolean).join(', ');
 
 /** Joins the facts that are present with a middle dot. */
 export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');

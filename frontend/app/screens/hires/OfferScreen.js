@@ -26,7 +26,7 @@ import {
 } from '../../components';
 import { useAppForm, useLeaveGuard } from '../../forms';
 import { t, termOptions } from '../../locales';
-import { formatRate } from '../../locales/format';
+import { formatRate, placeName } from '../../locales/format';
 import { AmountField } from '../jobs/AmountField';
 import { ComingDateField } from '../jobs/dates';
 import { readFields, startDateOf } from '../jobs/form/draft';
@@ -47,7 +47,7 @@ function startingTerms(pro, params) {
   return {
     weekdays: MONDAY_TO_SATURDAY,
     startDate: null,
-    note: search.locality && t('hires.offer.venueNote', { place: search.locality }),
+    note: search.locality && t('hires.offer.venueNote', { place: placeName(search.locality) }),
     ...given,
     category: pro.categories.includes(category) ? category : pro.categories[0],
   };
@@ -134,7 +134,7 @@ function OfferForm({ pro, params, onSent }) {
         <TextArea
           label={t('jobs.detail.note')}
           placeholder={t('hires.offer.noteExample')}
-          hint={t('hires.offer.placeShown', { place: location.locality })}
+          hint={t('hires.offer.placeShown', { place: placeName(location.locality) })}
           limit={LIMITS.note}
           {...form.field('note')}
         />

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Avatar, Text } from '../../components';
 import { t, term } from '../../locales';
-import { formatDate, formatDistance, formatRate, joinFacts } from '../../locales/format';
+import { formatDate, formatDistance, formatRate, joinFacts, placeName } from '../../locales/format';
 import { formatWhen, formatWork } from '../../locales/jobText';
 import { Fact, nameOf } from '../jobs/parts';
 import { titleOf } from '../jobs/title';
@@ -11,9 +11,9 @@ export const otherSide = (deal, role) => (role === 'hirer' ? deal.pro : deal.hir
 
 /** A job has a place. An offer has only the hirer's, which is not always where the work is. */
 function whereText({ job, hirerPlace }) {
-  if (!hirerPlace) return job?.locality;
+  if (!hirerPlace) return placeName(job?.locality);
   const { locality, distanceKm } = hirerPlace;
-  return joinFacts(t('hires.hirerIn', { place: locality }), formatDistance(distanceKm));
+  return joinFacts(t('hires.hirerIn', { place: placeName(locality) }), formatDistance(distanceKm));
 }
 
 /** What an offer or a hire is for, beside the picture of `person`. */

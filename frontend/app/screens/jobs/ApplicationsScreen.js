@@ -4,7 +4,7 @@ import { usePagedQuery } from '../../api';
 import { useWaitingOffers } from '../../api/jobs';
 import { Button, Card, EmptyState, PagedList, Screen, Text } from '../../components';
 import { t, term } from '../../locales';
-import { formatRate, joinFacts } from '../../locales/format';
+import { formatRate, joinFacts, placeName } from '../../locales/format';
 import { formatWhen } from '../../locales/jobText';
 import { goTo } from '../../navigation/goTo';
 import { outcomeOf, WithdrawButton } from './application';
@@ -24,7 +24,9 @@ function OwnApplication({ application }) {
       <View className="gap-0.5">
         <Text variant="label">{outcomeOf(application)}</Text>
         <Text variant="small">
-          {job ? joinFacts(nameOf(job.hirer), job.locality, formatWhen(job)) : t('jobs.applications.jobGone')}
+          {job
+            ? joinFacts(nameOf(job.hirer), placeName(job.locality), formatWhen(job))
+            : t('jobs.applications.jobGone')}
         </Text>
         {quotedRate ? (
           <Text variant="small">

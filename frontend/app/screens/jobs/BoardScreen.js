@@ -3,7 +3,7 @@ import { useApiQuery, useMe, usePagedQuery } from '../../api';
 import { useWaitingOffers } from '../../api/jobs';
 import { Card, EmptyState, PagedList, Row, Screen, Tag, Text } from '../../components';
 import { t, term } from '../../locales';
-import { formatDistance, formatPlace, joinFacts } from '../../locales/format';
+import { formatDistance, formatPlace, joinFacts, placeName } from '../../locales/format';
 import { formatWhen } from '../../locales/jobText';
 import { goTo } from '../../navigation/goTo';
 import { NotificationBell } from '../notifications/NotificationBell';
@@ -20,7 +20,7 @@ function BoardJob({ job }) {
   return (
     <JobCard
       job={job}
-      where={joinFacts(hirer.businessName, job.locality)}
+      where={joinFacts(hirer.businessName, placeName(job.locality))}
       aside={
         <Text variant="small" tone="text">
           {formatDistance(job.distanceKm)}

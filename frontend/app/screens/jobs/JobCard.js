@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { Card, CategoryPicture, Text } from '../../components';
-import { formatRate, joinFacts } from '../../locales/format';
+import { formatRate, joinFacts, placeName } from '../../locales/format';
 import { formatWhen, formatWork } from '../../locales/jobText';
 import { titleOf } from './title';
 
 /** A job in a list. `where` is its line on place, and `children` are tags. It is one button if it has `onPress`. */
-export function JobCard({ job, where = job.locality, aside, onPress, children }) {
+export function JobCard({ job, where = placeName(job.locality), aside, onPress, children }) {
   return (
     <Card testID="job-card" variant="result" title={titleOf(job)} aside={aside} onPress={onPress}>
       <View className="flex-row items-center gap-3">

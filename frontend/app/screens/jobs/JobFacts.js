@@ -2,7 +2,7 @@ import { CATEGORIES } from '@cook/rules';
 import { View } from 'react-native';
 import { detailText, Text } from '../../components';
 import { t, term } from '../../locales';
-import { formatDate, formatDistance, formatRate, joinFacts } from '../../locales/format';
+import { formatDate, formatDistance, formatRate, joinFacts, placeName } from '../../locales/format';
 import { formatWhen, formatWork } from '../../locales/jobText';
 import { estimateText } from './AmountField';
 import { Fact } from './parts';
@@ -17,7 +17,7 @@ export function JobFacts({ job }) {
         {joinFacts(formatWhen(job), job.recurring && t('jobs.startsOn', { date: formatDate(job.startDate) }))}
       </Fact>
       <Fact icon="location">
-        {joinFacts(job.locality, distanceKm !== undefined && formatDistance(distanceKm))}
+        {joinFacts(placeName(job.locality), distanceKm !== undefined && formatDistance(distanceKm))}
       </Fact>
       <Fact icon="tag">
         {budget

@@ -3,7 +3,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useApiQuery } from '../../api';
 import { Card, EmptyState, QueryState, Row, Text } from '../../components';
 import { t } from '../../locales';
-import { joinFacts } from '../../locales/format';
+import { joinFacts, placeName } from '../../locales/format';
 
 /** Places that match `text`, favouring those around `near`. */
 export function PlaceResults({ text, near, onChoose }) {
@@ -28,8 +28,8 @@ export function PlaceResults({ text, near, onChoose }) {
                 key={`${place.locality} ${place.lat} ${place.lng}`}
                 divider={index > 0}
                 icon="location"
-                title={place.locality}
-                subtitle={joinFacts(...new Set([place.city, place.state]))}
+                title={placeName(place.locality)}
+                subtitle={joinFacts(...new Set([place.city, place.state].map(placeName)))}
                 onPress={() => onChoose(place)}
                 testID="place-result"
               />

@@ -11,7 +11,14 @@ import {
 } from '@cook/rules';
 import { detailText } from '../../components';
 import { t, term } from '../../locales';
-import { formatDate, formatGuests, formatTimeRange, formatWeekdays, joinFacts } from '../../locales/format';
+import {
+  formatDate,
+  formatGuests,
+  formatTimeRange,
+  formatWeekdays,
+  joinFacts,
+  placeName,
+} from '../../locales/format';
 import { today } from '../jobs/dates';
 
 const DEFAULT_RADIUS_KM = 10;
@@ -27,7 +34,7 @@ const detail = (name) => (value) => detailText(name, value);
 const WORDS = {
   category: (id) => term('category', id),
   guestCount: formatGuests,
-  locality: (place) => t('search.near', { place }),
+  locality: (place) => t('search.near', { place: placeName(place) }),
   radiusKm: (distance) => t('common.km', { distance }),
   q: (text) => `“${text}”`,
   venueType: detail('venueType'),

@@ -2,6 +2,7 @@ import { CUISINES, LANGUAGES, SEARCH_RADII_KM } from '@cook/rules';
 import { View } from 'react-native';
 import { Button, ChipGroup, DetailField, GuestsField, PickerField, Switch } from '../../../components';
 import { t, termOptions } from '../../../locales';
+import { placeName } from '../../../locales/format';
 import { ComingDateField } from '../../jobs/dates';
 import { DaysField, HoursField } from '../../jobs/hours';
 import { CategoryField } from '../CategoryField';
@@ -21,7 +22,7 @@ const CONTROLS = {
   ),
   locality: ({ label, value, onChange }, { place, onPickPlace }) => (
     <>
-      <PickerField label={label} icon="location" text={place.locality} onPress={onPickPlace} />
+      <PickerField label={label} icon="location" text={placeName(place.locality)} onPress={onPickPlace} />
       {value ? <Button variant="link" label={t('search.nearHome')} onPress={() => onChange(null)} /> : null}
     </>
   ),

@@ -2,6 +2,7 @@ import { isEvent, TIME_PRESETS } from '@cook/rules';
 import { ScrollView } from 'react-native';
 import { Chip } from '../../../components';
 import { t } from '../../../locales';
+import { placeName } from '../../../locales/format';
 import { activeFilters, askedFilters, filterText } from '../filters';
 import { filtersLike } from './typedWords';
 
@@ -55,8 +56,8 @@ export function QuickChips({ filters, place, onEdit, onChange }) {
       {opener('category')}
       <Chip
         icon="location"
-        label={place.locality}
-        name={`${t('search.filters.locality')}: ${place.locality}`}
+        label={placeName(place.locality)}
+        name={`${t('search.filters.locality')}: ${placeName(place.locality)}`}
         selected={'locality' in filters}
         onPress={() => onEdit('locality')}
       />
