@@ -6,7 +6,8 @@ import { FRESH_JOBS, JOBS, NOTES, REVIEWS } from './work.js';
 async function hireDirectly({ stage }, hirer, cook) {
   const [category] = cook.profile.categories;
   const { amount, unit } = rateFor(cook.profile, category);
-  const terms = { category, startDate: stage.dateIn(1), guestCount: JOBS[category].guestCount };
+  const { guestCount, weekdays, startTime, endTime } = JOBS[category];
+  const terms = { category, startDate: stage.dateIn(1), guestCount, weekdays, startTime, endTime };
   const offer = await hirer.call('POST /offers', { ...terms, proId: cook.id, rate: amount, rateUnit: unit });
   return cook.call('POST /offers/:id/accept', { id: offer.id });
 }
@@ -91,6 +92,8 @@ export async function addThingsToDo(tools, { households: [hirer, neighbour], coo
     proId: cooks[0].id,
     category: 'house_cook',
     startDate: stage.dateIn(10),
+    weekdays: [1, 2, 3, 4, 5],
+    startTime: '18:00',
     rate: 6000,
     note: marked('Could you cook dinner for us on weekdays?'),
   });

@@ -35,23 +35,22 @@ export const addSampleData = (ctx) =>
   inTransaction(ctx, async (tx) => {
     const tools = { stage: createStage(tx), dice: createDice(20_240_611) };
     const towns = [];
-    for (const [cityAt, city] of CITIES.entries()) {
-      tools.stage.goBack(200);
-      const town = await signUpCity(tools, city, cityAt);
-      await addPastHires(tools, town);
-      // Old updates have been seen, and only those of the last few days wait under the bell.
-      for (const person of [...town.households, town.business, ...town.cooks]) {
-        await person.call('POST /notifications/read');
-      }
-      await addOpenJobs(tools, town);
-      towns.push(town);
-    }
+    tools.stage.goBack(200);
+    for (const [cityAt, city] of CITIES.entries()) towns.push(await signUpCity(tools, city, cityAt));
     const moderator = await tools.stage.newPerson(MODERATOR_PHONE);
     await addIdChecks(
       tools,
       towns.flatMap(({ cooks }) => cooks),
       moderator,
     );
+    for (const town of towns) {
+      await addPastHires(tools, town);
+      // Old updates have been seen, and only those of the last few days wait under the bell.
+      for (const person of [...town.households, town.business, ...town.cooks]) {
+        await person.call('POST /notifications/read');
+      }
+      await addOpenJobs(tools, town);
+    }
     await addGalleries(tools, towns[0]);
     await addThingsToDo(tools, towns[0]);
     await addChats(tools, towns[0]);

@@ -94,11 +94,13 @@ const terms = {
   guestCount: null,
   rate: 7500,
   rateUnit: 'month',
+  menuType: null,
+  note: null,
   hirerPlace: null,
   createdAt,
 };
 
-export const OFFER = { ...terms, id: idOf(103), menuType: null, note: null, status: 'open' };
+export const OFFER = { ...terms, id: idOf(103), status: 'open' };
 
 export const HIRE = {
   ...terms,

@@ -89,6 +89,8 @@ const terms = {
   guestCount: z.int().nullable(),
   rate: z.int().nullable(),
   rateUnit: text,
+  menuType: text.describe('From the offer, as is the note'),
+  note: text,
   hirerPlace: z
     .object({ locality: z.string(), distanceKm: z.number() })
     .nullable()
@@ -96,7 +98,7 @@ const terms = {
   createdAt: field.moment,
 };
 
-export const offer = z.object({ ...terms, menuType: text, note: text, status: z.enum(statusesOf('offer')) });
+export const offer = z.object({ ...terms, status: z.enum(statusesOf('offer')) });
 
 export const offersQuery = field.pageQuery.extend({
   status: field.optional(field.oneOf(statusesOf('offer'))),

@@ -18,11 +18,11 @@ const TERMS = [
 ];
 
 /** Records a hire on the terms of a job or an offer, and gives its id. Both people must be locked. */
-export async function startHire(ctx, agreed, job) {
+export async function startHire(ctx, agreed, origin) {
   const terms = Object.fromEntries(TERMS.map((name) => [name, agreed[name]]));
   const { id } = await ctx.db
     .insertInto('hires')
-    .values({ ...terms, ...job, createdAt: ctx.now() })
+    .values({ ...terms, ...origin, createdAt: ctx.now() })
     .returning('id')
     .executeTakeFirst();
   return id;

@@ -14,10 +14,13 @@ const selectOwnHires = (ctx) =>
     .select([
       personAt('hires.hirerId').as('hirer'),
       personAt('hires.proId').as('pro'),
-      locationAt('hires.hirerId').as('hirerPlace'),
+      locationAt(ctx, 'hires.hirerId').as('hirerPlace'),
       sql`(select phone from users where id = ${sql.ref(`hires.${otherSide(ctx)}`)})`.as('otherPhone'),
       sql`(select ${jobObject(Object.keys(hiredJob.shape))}
            from jobs where id = job_id and deleted_at is null)`.as('job'),
+      sql`(select json_build_object('menuType', menu_type, 'note', note) from offers where id = hires.id)`.as(
+        'offer',
+      ),
       sql`(select json_build_object('id', id, 'stars', stars, 'text', text, 'createdAt', created_at)
            from reviews where hire_id = hires.id)`.as('review'),
     ])
@@ -27,6 +30,7 @@ const selectOwnHires = (ctx) =>
 function present(ctx, row) {
   const other = row[otherRole(ctx)];
   const [hirer, pro] = [presentPerson(row.hirer), presentPerson(row.pro)];
+  const offer = other && row.offer;
   const hire = {
     ...row,
     hirer,
@@ -36,6 +40,8 @@ function present(ctx, row) {
     job: row.hirer && row.job,
     jobId: row.hirer && row.job && row.jobId,
     hirerPlace: row.status === 'active' && !row.jobId ? presentWhereabouts(ctx, row.hirerPlace) : null,
+    menuType: offer?.menuType ?? null,
+    note: offer?.note ?? null,
     endReason: other && row.endReason,
     review: row.hirer && row.review,
     canReview: ctx.user.role === 'hirer' && row.status === 'completed' && !row.reviewed && Boolean(other),

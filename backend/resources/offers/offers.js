@@ -23,7 +23,7 @@ const selectOwnOffers = (ctx) =>
     .select([
       personAt('offers.hirerId').as('hirer'),
       personAt('offers.proId').as('pro'),
-      locationAt('offers.hirerId').as('hirerPlace'),
+      locationAt(ctx, 'offers.hirerId').as('hirerPlace'),
     ])
     .where(ownSide(ctx), '=', ctx.user.id)
     .where(reachableBy(ctx.user.id, `offers.${otherSide(ctx)}`));
@@ -96,7 +96,8 @@ export async function moveOffer(ctx, id, move) {
   const offer = await lockDealing(ctx, query, { reachable: true });
   const status = nextStatus(ctx, 'offer', move, offer);
   if (move === 'accept') requireFit(await requireOwnProfile(ctx), offer);
-  const hireId = move === 'accept' ? await startHire(ctx, offer) : undefined;
+  // The hire takes the offer's id, which leads back to its menu and note.
+  const hireId = move === 'accept' ? await startHire(ctx, offer, { id }) : undefined;
   await endOffers(ctx, sql`id = ${id}`, { status, by: ctx.user.role, hireId });
   return hireId ? readHire(ctx, hireId) : readOffer(ctx, id);
 }

@@ -64,6 +64,34 @@ test("an offer's days and hours carry over to the hire", async () => {
     assert.deepEqual([weekdays, startTime, endTime], [[1, 5], '07:30', '09:30']);
 });
 
+test("an offer's menu and note stay with the hire, until the other side leaves", async () => {
+  const make = world.patch();
+  const [hirer, pro] = [await make.hirer(), await make.pro({ menuTypes: ['jain'] })];
+  const asked = { menuType: 'jain', note: 'No onion or garlic' };
+  const offer = await hirer.post('/offers', {
+    proId: pro.id,
+    category: 'house_cook',
+    startDate: inDays(2),
+    ...asked,
+  });
+  await pro.post(`/offers/${offer.id}/accept`);
+  const kept = async () => {
+    const [{ menuType, note }] = (await pro.get('/hires')).items;
+    return { menuType, note };
+  };
+  assert.deepEqual(await kept(), asked);
+  await hirer.post('/me/deletion', {});
+  assert.deepEqual(await kept(), { menuType: null, note: null });
+});
+
+test("a block hides the hirer's locality from the professional they hired", async () => {
+  const { hirer, pro, url } = await offered();
+  assert.ok((await pro.post(`${url}/accept`)).hirerPlace);
+  await hirer.post('/blocks', { userId: pro.id });
+  const [{ status, hirerPlace }] = (await pro.get('/hires')).items;
+  assert.deepEqual([status, hirerPlace], ['active', null]);
+});
+
 test('a withdrawn or declined offer cannot be accepted', async () => {
   const [first, second] = [await offered(), await offered()];
   await first.hirer.post(`${first.url}/withdraw`);

@@ -8,6 +8,8 @@ import { currentLanguage, t } from './index';
 export const WEEK_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 const DATE_LOCALES = { en: enIN, hi };
+// Cut short, Hindi months read as other words: जन is "people".
+const MONTH_PATTERNS = { en: 'MMM', hi: 'MMMM' };
 // Hindi names the part of the day where English says am or pm. Each lasts until the hour given.
 const DAY_PARTS = [
   [4, 'night'],
@@ -36,7 +38,7 @@ const spell = (date, pattern) => format(parseISO(date), pattern, { locale: DATE_
 export function formatDate(value) {
   const date = dateOf(value);
   const thisYear = date.slice(0, 4) === dateOf(Date.now()).slice(0, 4);
-  return spell(date, thisYear ? 'EEE d MMM' : 'EEE d MMM yyyy');
+  return spell(date, `EEE d ${MONTH_PATTERNS[currentLanguage()]}${thisYear ? '' : ' yyyy'}`);
 }
 
 /** "20 February 2027". */

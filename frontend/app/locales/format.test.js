@@ -1,4 +1,11 @@
-import { formatDateTime, formatLongDate, formatRate, formatTimeRange, formatWeekdays } from './format';
+import {
+  formatDate,
+  formatDateTime,
+  formatLongDate,
+  formatRate,
+  formatTimeRange,
+  formatWeekdays,
+} from './format';
 import { setLanguage } from './index';
 
 test('amounts are grouped the Indian way', () => {
@@ -8,6 +15,11 @@ test('amounts are grouped the Indian way', () => {
 test('a date stays its day, and an instant is told in India’s time', () => {
   expect(formatLongDate('2027-03-15')).toBe('15 March 2027');
   expect(formatDateTime('2021-03-14T18:40:00Z')).toBe('Mon 15 Mar 2021, 12:10 am');
+});
+
+test('Hindi spells a month out', () => {
+  setLanguage('hi');
+  expect(formatDate('2027-01-07')).toBe('गुरु 7 जनवरी');
 });
 
 test.each([

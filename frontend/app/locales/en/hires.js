@@ -24,6 +24,7 @@ export default {
     action: 'Mark completed',
     title: 'Is the work over?',
     message: 'This ends the hire, and you can then review %{name}.',
+    early: 'It is not due until %{date}. Marking it completed ends the hire now, for good.',
     confirm: 'Yes, it is completed',
   },
   cancel: {

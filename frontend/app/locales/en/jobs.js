@@ -127,7 +127,7 @@ export default {
     title: 'Applicants',
     details: 'Details',
     new: 'New',
-    quoted: 'Their quote',
+    quoted: 'Rate is their quote',
     shortlist: 'Shortlist',
     decline: 'Decline',
     hire: 'Hire',

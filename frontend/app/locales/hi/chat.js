@@ -27,7 +27,7 @@ export default {
   more: 'और',
   menu: {
     profile: 'प्रोफ़ाइल देखें',
-    offer: 'काम का प्रस्ताव दें',
+    offer: 'काम का ऑफ़र दें',
     dial: '%{phone} पर फ़ोन करें',
     report: 'शिकायत या ब्लॉक करें',
     support: 'सहायता से पूछें',

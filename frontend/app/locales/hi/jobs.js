@@ -122,7 +122,7 @@ export default {
     title: 'आवेदक',
     details: 'ब्योरा',
     new: 'नया',
-    quoted: 'उनका बताया दाम',
+    quoted: 'दाम इसी काम का है',
     shortlist: 'शॉर्टलिस्ट',
     decline: 'मना करें',
     hire: 'रखें',

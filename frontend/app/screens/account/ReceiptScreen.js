@@ -21,8 +21,8 @@ function Requested({ purgeAt }) {
         <Lines
           lines={[
             t('account.receipt.purge', when),
-            t('account.receipt.backups', DELETION),
             t('account.deletion.changeMind'),
+            t('account.receipt.backups', DELETION),
           ]}
         />
       </Card>

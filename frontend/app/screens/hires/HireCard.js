@@ -5,6 +5,7 @@ import { showFailure } from '../../forms';
 import { t } from '../../locales';
 import { formatDate, formatPhone } from '../../locales/format';
 import { goTo } from '../../navigation/goTo';
+import { today } from '../jobs/dates';
 import { MoveButton, question } from '../jobs/MoveButton';
 import { Actions, canReopen, ChatButton, nameOf, Status } from '../jobs/parts';
 import { toParams } from '../search/filters';
@@ -57,6 +58,7 @@ function Contact({ person, active }) {
 
 function ActiveMoves({ hire, role, name }) {
   const ending = leavingCompletes(hire, role) ? 'hires.leave' : 'hires.cancel';
+  const early = { message: t('hires.complete.early', { date: formatDate(hire.startDate) }) };
   return (
     <Actions>
       <MoveButton
@@ -74,7 +76,7 @@ function ActiveMoves({ hire, role, name }) {
         item={hire}
         grow
         label={t('hires.complete.action')}
-        ask={question('hires.complete', { name })}
+        ask={question('hires.complete', { name }, hire.startDate > today() && early)}
         onDone={({ id, canReview }) => canReview && goTo('Review', { id })}
       />
       {role === 'pro' && hire.jobId ? (
@@ -91,7 +93,7 @@ function ActiveMoves({ hire, role, name }) {
 /** What a hirer can do once the hire is over. */
 function NextSteps({ hire }) {
   const { id, proId, jobId, job, category, guestCount, weekdays, startTime, endTime, rate, rateUnit } = hire;
-  const work = { category, guestCount, weekdays, startTime, endTime };
+  const work = { category, guestCount, menuType: hire.menuType, weekdays, startTime, endTime };
   const reopens = hire.status === 'cancelled' && job && canReopen({ ...job, startDate: hire.startDate });
   const sameJob = jobId ? { copyOf: jobId } : toParams({ ...work, budget: rate, budgetUnit: rateUnit });
 

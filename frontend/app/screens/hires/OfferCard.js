@@ -1,4 +1,4 @@
-import { Card, StatusPill, Text } from '../../components';
+import { Card, StatusPill } from '../../components';
 import { t } from '../../locales';
 import { MoveButton, question } from '../jobs/MoveButton';
 import { Actions, ChatButton, nameOf, Status } from '../jobs/parts';
@@ -31,7 +31,6 @@ export function OfferCard({ offer, role }) {
       }
     >
       <Terms deal={offer} person={person} />
-      {offer.note ? <Text>{offer.note}</Text> : null}
       <Actions>
         <MoveButton variant="link" {...move('decline', { danger: true })} />
         <MoveButton variant="link" {...move('withdraw', { danger: true })} />

@@ -1,7 +1,7 @@
 import { daysAfter } from '@cook/rules';
 import { Linking } from 'react-native';
 import { act, HIRER, NO_REPLY, pageOf, PRO, renderApp, screen, tap, type } from '../../../test';
-import { APPLICANT, FORMER, HIRE, OFFER } from '../../../test/jobs';
+import { APPLICANT, FORMER, HIRE, NEXT_WEEK, OFFER } from '../../../test/jobs';
 import { setLanguage } from '../../locales';
 
 const buttonNamed = (name) => screen.queryByRole('button', { name });
@@ -50,6 +50,30 @@ test('a professional cannot complete a hire, and is told that leaving started wo
   expect(screen.getByText(/it counts as completed/)).toBeOnTheScreen();
   await tap('Not now');
   expect(buttonNamed('Mark completed')).toBeNull();
+});
+
+test.each([
+  [NEXT_WEEK, /It is not due until Wed 13 Jan/],
+  ['2027-01-06', /you can then review/],
+])('completing a hire that starts on %s asks: %s', async (startDate, words) => {
+  await openHires(HIRER, { ...HIRE, startDate });
+  await tap('Mark completed');
+  expect(screen.getByText(words)).toBeOnTheScreen();
+});
+
+test('a caterer’s hire keeps the menu and note of its offer, and gives the total', async () => {
+  const event = {
+    category: 'catering',
+    guestCount: 80,
+    rate: 450,
+    rateUnit: 'plate',
+    job: null,
+    jobId: null,
+  };
+  await openHires(PRO, { ...HIRE, ...event, menuType: 'jain', note: 'At the club hall' });
+  await screen.findByText('At the club hall');
+  expect(screen.getByText(/^Jain · /)).toBeOnTheScreen();
+  expect(screen.getByText('About ₹36,000 for 80 guests')).toBeOnTheScreen();
 });
 
 test('a hire of someone who has left is a bare record, with no way to reach them', async () => {

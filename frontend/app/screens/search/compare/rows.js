@@ -45,9 +45,11 @@ const ROWS = {
     cell: ({ experienceYears: years }) => ({ text: years > 0 && formatYears(years), merit: years }),
   },
   rate: {
-    cell(pro, { category }) {
+    cell(pro, { category, quotes }) {
       const rate = rateFor(pro, category);
-      return money(rate?.amount, rate?.unit);
+      const cell = money(rate?.amount, rate?.unit);
+      // Whoever has quoted is paid the quote, so their listed rate cannot be the best price.
+      return quotes?.[pro.id] ? { ...cell, merit: undefined } : cell;
     },
   },
   quote: {

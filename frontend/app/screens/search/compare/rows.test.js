@@ -19,6 +19,11 @@ test('the lowest rate is best, and a missing one is not the lowest', () => {
   expect(marks('rate', [LAKSHMI, RAMESH, FARIDA])).toEqual([false, true, false]);
 });
 
+test('a listed rate is not marked best once a quote has replaced it', () => {
+  const quotes = { [RAMESH.id]: { amount: 12_000, unit: 'month' } };
+  expect(marks('rate', [LAKSHMI, RAMESH], { quotes })).toEqual([false, false]);
+});
+
 test('a tie marks both, unless everyone ties', () => {
   expect(marks('rating', [LAKSHMI, RAMESH, SUNITA])).toEqual([true, false, true]);
   expect(marks('rating', [LAKSHMI, SUNITA])).toEqual([false, false]);
