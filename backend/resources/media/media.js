@@ -45,8 +45,12 @@ function readUpload(request, maxBytes) {
   return new Promise((resolve, reject) => {
     request
       .file({ limits: { fileSize: maxBytes } })
-      .then((part) => part.toBuffer())
-      .then(resolve, (error) => reject(error.code === 'FST_REQ_FILE_TOO_LARGE' ? tooLarge() : noFile()));
+      .then(async (part) => {
+        const bytes = await part.toBuffer();
+        // `toBuffer` overlooks a cut that falls between two chunks.
+        return part.file.truncated ? reject(tooLarge()) : resolve(bytes);
+      })
+      .catch((error) => reject(error.code === 'FST_REQ_FILE_TOO_LARGE' ? tooLarge() : noFile()));
     // The parser reports a file that is too large only at the end of the body, however far off that is.
     let room = maxBytes + FORM_BYTES;
     request.raw.on('data', function count(chunk) {

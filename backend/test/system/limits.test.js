@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import http from 'node:http';
 import { test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
 import { pngClaiming } from '../pictures.js';
 import { refused, startWorld } from '../world.js';
 
@@ -10,9 +11,9 @@ const pro = await world.patch().pro();
 const authorization = `Bearer ${pro.token}`;
 
 /** Starts a body and never finishes it, so a reply shows that the server did not wait to hold it all. */
-async function statusBeforeTheEnd(method, route, headers, start) {
+async function statusBeforeTheEnd(method, route, headers, beginning) {
   const request = http.request(world.url + route, { method, headers: { authorization, ...headers } });
-  request.write(start);
+  request.write(beginning);
   const [{ statusCode }] = await once(request, 'response');
   request.on('error', () => {}).destroy();
   return statusCode;
@@ -24,11 +25,24 @@ test('a JSON body over 64 KB is refused unread, whether or not it states its len
   assert.equal(await statusBeforeTheEnd('PUT', '/me', json, ' '.repeat(70_000)), 413);
 });
 
+const form = { 'content-type': 'multipart/form-data; boundary=edge' };
+const start = `--edge\r\ncontent-disposition: form-data; name="file"; filename="id.pdf"\r\n\r\n`;
+
 test('an ID file over 5 MB is refused, and one far over it without waiting for its end', async () => {
   await refused(pro.upload('id_doc', Buffer.alloc(5_242_881), 'id.pdf'), 413);
-  const form = { 'content-type': 'multipart/form-data; boundary=edge' };
-  const start = `--edge\r\ncontent-disposition: form-data; name="file"; filename="id.pdf"\r\n\r\n`;
   assert.equal(await statusBeforeTheEnd('POST', '/media?kind=id_doc', form, start.padEnd(5_400_000)), 413);
+});
+
+test('a file whose upload pauses exactly at the limit is refused, not cut short', async () => {
+  const request = http.request(`${world.url}/media?kind=id_doc`, {
+    method: 'POST',
+    headers: { authorization, ...form },
+  });
+  request.write(start + '%PDF-1.4'.padEnd(5_242_880));
+  await setTimeout(500);
+  request.end('%%EOF\r\n--edge--\r\n');
+  const [response] = await once(request, 'response');
+  assert.equal(response.resume().statusCode, 413);
 });
 
 test('JSON nested 30,000 deep is refused as bad input, with or without an Idempotency-Key', async () => {
