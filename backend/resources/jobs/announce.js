@@ -6,7 +6,7 @@ import { findPros } from '../search/search.js';
 const NEAREST = 50;
 const MOST_IN_A_DAY = 3;
 
-/** Tells the nearest professionals who fit a new job, except those who have heard enough for one day. */
+/** Tells the nearest professionals who fit a job, except those who know of it or have heard enough for one day. */
 export async function announceJob(ctx, job) {
   const { category, guestCount, menuType } = job;
   const query = {
@@ -20,7 +20,9 @@ export async function announceJob(ctx, job) {
     select id from unnest(${ids}::uuid[]) pro (id)
     where (select count(*) from notifications
            where user_id = pro.id and type = 'job.nearby' and created_at > ${daysAfter(ctx.now(), -1)}
-          ) < ${MOST_IN_A_DAY}`.execute(ctx.db);
+          ) < ${MOST_IN_A_DAY}
+      and not exists (select from notifications where user_id = pro.id and job_id = ${job.id})
+      and not exists (select from applications where pro_id = pro.id and job_id = ${job.id})`.execute(ctx.db);
   await notify(
     ctx,
     rows.map(({ id }) => ({ userId: id, type: 'job.nearby', jobId: job.id })),

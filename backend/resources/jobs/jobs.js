@@ -79,7 +79,10 @@ export const previewEdit = async (ctx, id, changes) => ({
 
 export async function editJob(ctx, id, changes) {
   await lockCaller(ctx);
+  const { category } = await findOwnJob(ctx, id);
   const job = await touchJob(ctx, id, await editedJob(ctx, id, changes));
+  // A party that grows past 50 guests needs caterers, who have not heard of it.
+  if (job.category !== category) afterCommit(ctx, (committed) => announceJob(committed, job));
   await endUnfit(ctx, await unfitAfterJobChange(ctx, job), 'hirer');
   await refreshJobPoints(ctx, ctx.user.id);
   return readOwnJob(ctx, id);

@@ -105,6 +105,20 @@ test('professionals who fit hear of a new job, three times a day at most', async
   );
 });
 
+test('a party that grows into Catering is announced to caterers, and to nobody twice', async () => {
+  const make = world.patch();
+  const hirer = await make.hirer();
+  const caterer = await make.pro({ categories: ['catering'], maxGuests: 200 });
+  const both = await make.pro({ categories: ['party_cook', 'catering'], maxGuests: 200 });
+  const job = await make.job(hirer, { category: 'party_cook', guestCount: 40 });
+  await world.settled();
+  assert.deepEqual([await types(caterer), await types(both)], [[], ['job.nearby']]);
+
+  await hirer.put(`/jobs/${job.id}`, { category: 'catering', guestCount: 65 });
+  await world.settled();
+  assert.deepEqual([await types(caterer), await types(both)], [['job.nearby'], ['job.nearby']]);
+});
+
 test('an invitation tells the professional once, and waits until they apply', async () => {
   const { hirer, pro, url, job } = await posted();
   for (let twice = 0; twice < 2; twice++) await hirer.post(`${url}/invitations`, { proId: pro.id });
