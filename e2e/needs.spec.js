@@ -106,6 +106,6 @@ test('a cook hears of a new job nearby, and reads its proposed title in Hindi', 
   await make.job(hirer, { title: 'House Cook: Breakfast', meals: ['breakfast'] });
 
   const cook = await open(pro, { path: 'notifications', language: 'hi', width: 360 });
-  await tap(cook, /House Cook: Breakfast/);
+  await tap(cook, /आसपास नया काम: “घर का कुक: नाश्ता”/);
   await expect(shown(cook).getByRole('heading', { name: 'घर का कुक: नाश्ता' })).toBeVisible();
 });
