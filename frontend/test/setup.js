@@ -1,4 +1,3 @@
-import Octicons from '@expo/vector-icons/Octicons';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { cleanup, configure } from '@testing-library/react-native';
@@ -10,8 +9,6 @@ import { resetStores } from './stores';
 jest.mock('zustand', () => require('./stores'));
 jest.mock('../app/providers/live/callTransport', () => require('./fakeCallTransport'));
 beforeEach(resetFakeCall);
-// As the app does at start-up. An icon drawn before that loads it by itself, after its test has ended.
-beforeAll(Octicons.loadFont);
 
 // These are on the tests' clock, which moves only while a test waits.
 const PATIENCE_MS = 5000;

@@ -1,40 +1,47 @@
 import { memo } from 'react';
-import { Text as NativeText } from 'react-native';
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { FONTS, useTheme } from '../theme';
+
+const SIZES = StyleSheet.create({
+  34: { fontSize: 34, lineHeight: 48 },
+  22: { fontSize: 22, lineHeight: 32 },
+  16: { fontSize: 16, lineHeight: 24 },
+  14: { fontSize: 14, lineHeight: 21 },
+  12: { fontSize: 12, lineHeight: 18 },
+});
 
 const VARIANTS = {
-  display: { size: 'text-[34px] leading-[48px]', heavy: true, tone: 'strong' },
-  title: { size: 'text-[22px] leading-[32px]', heavy: true, tone: 'strong' },
-  heading: { size: 'text-[16px] leading-[24px]', heavy: true, tone: 'text' },
-  lead: { size: 'text-[16px] leading-[24px]', tone: 'text' },
-  label: { size: 'text-[14px] leading-[21px]', heavy: true, tone: 'strong' },
-  body: { size: 'text-[14px] leading-[21px]', tone: 'text' },
-  small: { size: 'text-[12px] leading-[18px]', tone: 'muted' },
+  display: { size: 34, heavy: true, tone: 'strong' },
+  title: { size: 22, heavy: true, tone: 'strong' },
+  heading: { size: 16, heavy: true, tone: 'text' },
+  lead: { size: 16, tone: 'text' },
+  label: { size: 14, heavy: true, tone: 'strong' },
+  body: { size: 14, tone: 'text' },
+  small: { size: 12, tone: 'muted' },
 };
 
-const TONES = {
-  text: 'text-text',
-  strong: 'text-strong',
-  muted: 'text-muted',
-  danger: 'text-danger',
-  'on-fill': 'text-on-fill',
-  'on-bar': 'text-on-bar',
-  'on-danger': 'text-on-danger',
-  'on-amber': 'text-on-amber',
-  'on-blue': 'text-on-blue',
-  'on-red': 'text-on-red',
-  'on-grey': 'text-on-grey',
-};
+const STYLES = StyleSheet.create({
+  body: { fontFamily: FONTS.body, flexShrink: 1 },
+  heavy: { fontFamily: FONTS.heavy, flexShrink: 1 },
+  grow: { flexGrow: 1, flexBasis: '0%' },
+  center: { textAlign: 'center' },
+  underline: { textDecorationLine: 'underline' },
+});
 
-/** `grow` takes the free width of a row. Text always gives way in a row, so long names wrap. */
+/**
+ * `grow` takes the free width of a row. Text always gives way in a row, so long names wrap.
+ * It is the commonest element, so it has ready-made styles and skips the work that a class name costs.
+ */
 export const Text = memo(function Text({ variant = 'body', tone, bold, center, grow, underline, ...props }) {
+  const { inks } = useTheme();
   const look = VARIANTS[variant];
-  const classes = [
-    look.size,
-    TONES[tone ?? look.tone],
-    (bold ?? look.heavy) ? 'font-heavy' : 'font-body',
-    grow ? 'flex-1' : 'shrink',
-    center && 'text-center',
-    underline && 'underline',
+  const style = [
+    SIZES[look.size],
+    inks[tone ?? look.tone],
+    (bold ?? look.heavy) ? STYLES.heavy : STYLES.body,
+    grow ? STYLES.grow : null,
+    center ? STYLES.center : null,
+    underline ? STYLES.underline : null,
   ];
-  return <NativeText maxFontSizeMultiplier={1.8} {...props} className={classes.filter(Boolean).join(' ')} />;
+  return <NativeText maxFontSizeMultiplier={1.8} {...props} style={style} cssInterop={false} />;
 });

@@ -5,10 +5,11 @@ import { ConfirmHost } from '../components/ConfirmHost';
 import { ToastHost } from '../components/ToastHost';
 import { applyAppearance } from '../device/appearance';
 import { useLanguage } from '../locales';
-import { useTheme, useThemeChoice } from '../theme';
+import { ThemeContext, useChosenTheme, useThemeChoice } from '../theme';
 
 export function ThemeProvider({ children }) {
-  const { scheme, colors, variables } = useTheme();
+  const theme = useChosenTheme();
+  const { scheme, colors, variables } = theme;
   const choice = useThemeChoice();
   const language = useLanguage();
 
@@ -17,13 +18,15 @@ export function ThemeProvider({ children }) {
   }, [choice, scheme, colors, language]);
 
   return (
-    <View className="flex-1" style={variables}>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <View className="flex-1 bg-page">
-        <View className="w-full max-w-column flex-1 self-center">{children}</View>
+    <ThemeContext value={theme}>
+      <View className="flex-1" style={variables}>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <View className="flex-1 bg-page">
+          <View className="w-full max-w-column flex-1 self-center">{children}</View>
+        </View>
+        <ConfirmHost />
+        <ToastHost />
       </View>
-      <ConfirmHost />
-      <ToastHost />
-    </View>
+    </ThemeContext>
   );
 }

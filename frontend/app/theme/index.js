@@ -1,5 +1,6 @@
 import { vars } from 'nativewind';
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { usePreferences } from '../device/preferences';
 import palette from './palette.json';
 
@@ -7,7 +8,9 @@ export const THEMES = ['system', 'light', 'dark'];
 export const FONTS = { body: 'Poppins_400Regular', heavy: 'Poppins_600SemiBold' };
 
 function buildTheme(scheme) {
-  return { scheme, colors: { ...palette[scheme], ...palette.fixed }, variables: vars(palette[scheme]) };
+  const colors = { ...palette[scheme], ...palette.fixed };
+  const inks = Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }]));
+  return { scheme, colors, inks: StyleSheet.create(inks), variables: vars(palette[scheme]) };
 }
 
 const light = buildTheme('light');
@@ -16,9 +19,16 @@ const dark = buildTheme('dark');
 export const useThemeChoice = () => usePreferences((preferences) => preferences.theme);
 export const setThemeChoice = (theme) => usePreferences.setState({ theme });
 
-/** `colors` is for props that take no class, such as a stroke. `variables` gives classes their colours. */
-export function useTheme() {
+export function useChosenTheme() {
   const choice = useThemeChoice();
   const system = useColorScheme();
   return (choice === 'system' ? system : choice) === 'dark' ? dark : light;
 }
+
+export const ThemeContext = createContext(light);
+
+/**
+ * `colors` is for props that take no class, such as a stroke, and `inks` holds them as text styles.
+ * `variables` gives classes their colours.
+ */
+export const useTheme = () => useContext(ThemeContext);
