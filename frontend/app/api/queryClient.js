@@ -6,6 +6,7 @@ const KEPT_FOR_MS = 7 * 24 * 60 * 60_000;
 const STORED_PAGES = 4;
 // Android cannot read back a stored value over about 2 MB, and a Hindi character takes three bytes.
 const STORED_CHARACTERS = 600_000;
+const STORED_AFTER_MS = 500;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -43,12 +44,24 @@ export function serializeCache(cache) {
   return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
 }
 
+/** The library writes at the first change, which is while a tap is being answered. This waits, and writes once. */
+function storingLater(persister) {
+  let waiting = null;
+  function store() {
+    persister.persistClient(waiting);
+    waiting = null;
+  }
+  function persistClient(cache) {
+    if (!waiting) setTimeout(store, STORED_AFTER_MS);
+    waiting = cache;
+  }
+  return { ...persister, persistClient };
+}
+
 export const persistOptions = {
-  persister: createAsyncStoragePersister({
-    storage: AsyncStorage,
-    serialize: serializeCache,
-    throttleTime: 500,
-  }),
+  persister: storingLater(
+    createAsyncStoragePersister({ storage: AsyncStorage, serialize: serializeCache, throttleTime: 0 }),
+  ),
   maxAge: KEPT_FOR_MS,
   dehydrateOptions: {
     // A reply stays readable after a refresh that found no network, but not after the server withdrew it.

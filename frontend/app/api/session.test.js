@@ -5,7 +5,7 @@ import { act, NO_REPLY, PRO, refuse, renderApp, screen, waitFor } from '../../te
 import { startStandIn } from '../../test/standIn';
 import { saveToken } from '../device/tokenStore';
 import { api, getToken, queryClient, refreshAll } from './index';
-import { serializeCache } from './queryClient';
+import { persistOptions, serializeCache } from './queryClient';
 import { restoreSession } from './session';
 
 const everythingStored = async () =>
@@ -76,6 +76,17 @@ describe('the idempotency key', () => {
 
 describe('the stored cache', () => {
   const stored = (queries) => serializeCache({ clientState: { queries } });
+
+  test('is written once after a burst of changes, and not while the tap is being answered', async () => {
+    for (const timestamp of [1, 2, 3])
+      persistOptions.persister.persistClient({ timestamp, clientState: { queries: [] } });
+    await jest.advanceTimersByTimeAsync(100);
+    expect(AsyncStorage.setItem).not.toHaveBeenCalled();
+
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(AsyncStorage.setItem).toHaveBeenCalledTimes(1);
+    expect(await persistOptions.persister.restoreClient()).toMatchObject({ timestamp: 3 });
+  });
 
   test('holds the first four pages of a list', () => {
     const pages = Array.from({ length: 100 }, (_, page) => ({ items: [page] }));
