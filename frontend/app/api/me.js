@@ -1,10 +1,12 @@
+import { useQuery } from '@tanstack/react-query';
 import { api } from './client';
-import { useApiQuery } from './queries';
+import { apiQuery, useApiQuery } from './queries';
 import { queryClient } from './queryClient';
 import { endSession, ME_KEY, useToken } from './session';
 
-export function useMeQuery() {
-  return useApiQuery('/me', undefined, { enabled: Boolean(useToken()), staleTime: 60_000 });
+/** It does not rest in a covered screen: most screens read it at their top, and all of one would be redrawn. */
+export function useMeQuery(options) {
+  return useQuery({ ...apiQuery('/me'), enabled: Boolean(useToken()), staleTime: 60_000, ...options });
 }
 
 /** The signed-in user. It is always there on a signed-in screen. */

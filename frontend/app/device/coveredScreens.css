@@ -6,3 +6,11 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* Every element inherits `visibility`, and would be styled again each time its screen is covered or shown. */
+@supports (content-visibility: hidden) {
+  #root div[style*='display: none']:has(main) {
+    content-visibility: hidden;
+    visibility: inherit;
+  }
+}

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, Suspense, useDeferredValue } from 'react';
+import { useMeQuery } from '../api/me';
 import { ScreenVisible } from '../api/queries';
 import { useToken } from '../api/session';
 import { Loading } from '../components';
@@ -19,6 +20,8 @@ export function ScreenFrame({ entry, route, navigation }) {
   // Resting or waking a screen's queries redraws much of it. That can wait until the tap has been answered.
   const visible = useDeferredValue(useIsFocused());
   const token = useToken();
+  // An old copy of the user is refreshed whenever a screen is shown.
+  useMeQuery({ subscribed: visible });
 
   // At sign-out a screen can render once more before the navigator drops it, with no user to show.
   if (!token && needsUser(entry)) return null;
