@@ -1,6 +1,7 @@
 import { ActivityIndicator, Pressable } from 'react-native';
 import { useTheme } from '../theme';
 import { Icon } from './Icon';
+import { steady } from './steady';
 import { Text } from './Text';
 
 const VARIANTS = {
@@ -17,7 +18,7 @@ const SIZES = {
 };
 
 /** `grow` shares a row with its neighbours. `name` is what a screen reader says, if the label is not enough. */
-export function Button({
+export const Button = steady(function Button({
   label,
   name,
   icon,
@@ -51,4 +52,4 @@ export function Button({
       </Text>
     </Pressable>
   );
-}
+});

@@ -1,9 +1,18 @@
 import { Pressable, View } from 'react-native';
 import { Icon } from './Icon';
+import { steady } from './steady';
 import { Text } from './Text';
 
 /** `role` is button, radio or checkbox. The pill is slimmer than the 44 points that take the tap. */
-export function Chip({ label, name, icon, selected = false, role = 'button', disabled, onPress }) {
+export const Chip = steady(function Chip({
+  label,
+  name,
+  icon,
+  selected = false,
+  role = 'button',
+  disabled,
+  onPress,
+}) {
   const tone = selected ? 'on-fill' : 'text';
   return (
     <Pressable
@@ -24,4 +33,4 @@ export function Chip({ label, name, icon, selected = false, role = 'button', dis
       </View>
     </Pressable>
   );
-}
+});

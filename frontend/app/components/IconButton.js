@@ -2,6 +2,7 @@ import { Pressable, View } from 'react-native';
 import { t } from '../locales';
 import { Badge } from './Badge';
 import { Icon } from './Icon';
+import { steady } from './steady';
 
 const VARIANTS = {
   plain: { box: 'rounded-full', tone: 'strong' },
@@ -11,7 +12,14 @@ const VARIANTS = {
   square: { box: 'rounded-lg bg-fill', tone: 'on-fill' },
 };
 
-export function IconButton({ icon, label, variant = 'plain', badge, disabled, onPress }) {
+export const IconButton = steady(function IconButton({
+  icon,
+  label,
+  variant = 'plain',
+  badge,
+  disabled,
+  onPress,
+}) {
   const { box, tone } = VARIANTS[variant];
   return (
     <Pressable
@@ -27,4 +35,4 @@ export function IconButton({ icon, label, variant = 'plain', badge, disabled, on
       </View>
     </Pressable>
   );
-}
+});

@@ -10,7 +10,11 @@ export const hasData = (query) => query.data !== undefined && !isRefusal(query.e
 /** Shows a query's loading, offline or error state, or else `children(data)`, or `empty` for an empty list. */
 export function QueryState({ query, empty, compact, children }) {
   if (hasData(query)) return empty && query.data.items.length === 0 ? empty : children(query.data);
+  return <NoData query={query} compact={compact} />;
+}
 
+/** Why a query has no reply to show: it is loading, offline or has failed. */
+export function NoData({ query, compact }) {
   const offline = query.isPaused || query.error?.code === 'offline';
   if (!offline && !query.error) return <Loading compact={compact} />;
 

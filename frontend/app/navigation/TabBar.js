@@ -1,11 +1,12 @@
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Badge, Icon, Text } from '../components';
+import { Badge, Icon, steady, Text } from '../components';
 import { t, useLanguage } from '../locales';
 
 const useNoBadge = () => 0;
 
-function Tab({ tab: { icon, label, useBadge = useNoBadge }, selected, onPress }) {
+const Tab = steady(function Tab({ tab: { icon, label, useBadge = useNoBadge }, selected, onPress }) {
+  useLanguage();
   const count = useBadge();
   return (
     <Pressable
@@ -28,10 +29,9 @@ function Tab({ tab: { icon, label, useBadge = useNoBadge }, selected, onPress })
       </Text>
     </Pressable>
   );
-}
+});
 
 export function TabBar({ tabs, state, navigation }) {
-  useLanguage();
   const { bottom } = useSafeAreaInsets();
   return (
     <View role="navigation" className="bg-bar" style={{ paddingBottom: bottom }}>

@@ -2,13 +2,15 @@ import { jobInputAt } from '@cook/rules';
 import { useState } from 'react';
 import { api, useMe } from '../../../api';
 import { useJob } from '../../../api/jobs';
-import { Button, confirm, needsSwitch, Screen, Text, toast } from '../../../components';
+import { Button, confirm, Later, needsSwitch, Screen, Text, toast } from '../../../components';
 import { showFailure, useAppForm, useLeaveGuard } from '../../../forms';
 import { problemText, t } from '../../../locales';
 import { goTo } from '../../../navigation/goTo';
 import { LoadedScreen } from '../LoadedScreen';
 import { draftFrom, jobFrom } from './draft';
 import { SECTIONS } from './sections';
+
+const SECTIONS_IN_SIGHT = 2;
 
 /** Shows which open applications the edit would end, and resolves to whether to save it. */
 async function confirmEffect(id, job) {
@@ -67,7 +69,9 @@ function JobForm({ title, source, edited, inviteId }) {
   return (
     <Screen title={title} footer={footer}>
       {SECTIONS.map((Section, index) => (
-        <Section key={index} form={form} />
+        <Later key={index} now={index < SECTIONS_IN_SIGHT}>
+          <Section form={form} />
+        </Later>
       ))}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { CUISINES, LANGUAGES, SEARCH_RADII_KM } from '@cook/rules';
 import { View } from 'react-native';
-import { Button, ChipGroup, DetailField, GuestsField, PickerField, Switch } from '../../../components';
+import { Button, ChipGroup, DetailField, GuestsField, Later, PickerField, Switch } from '../../../components';
 import { t, termOptions } from '../../../locales';
 import { placeName } from '../../../locales/format';
 import { ComingDateField } from '../../jobs/dates';
@@ -10,6 +10,8 @@ import { filterText } from '../filters';
 
 const MIN_RATINGS = [3, 4, 4.5];
 const OPTIONS_SHOWN = 5;
+// Enough to bring the sheet to its full height, so that the rest do not move it.
+const FIELDS_IN_SIGHT = 6;
 
 const optionsOf = (name, values) =>
   values.map((value) => ({ value, label: filterText(name, { [name]: value }) }));
@@ -52,18 +54,20 @@ export function FilterFields({ names, filters, change, place, onPickPlace }) {
   // A long list is cut short among other filters, and shown whole on its own.
   const shown = names.length > 1 ? OPTIONS_SHOWN : undefined;
 
-  return names.map((name) => {
+  return names.map((name, index) => {
     const field = {
       label: t(`search.filters.${name}`),
       value: filters[name],
       onChange: (value) => change({ [name]: value }),
     };
     return (
-      <View key={name} className="gap-2">
-        {CONTROLS[name]?.(field, { filters, change, shown, place, onPickPlace }) ?? (
-          <DetailField detail={name} {...field} />
-        )}
-      </View>
+      <Later key={name} now={index < FIELDS_IN_SIGHT}>
+        <View className="gap-2">
+          {CONTROLS[name]?.(field, { filters, change, shown, place, onPickPlace }) ?? (
+            <DetailField detail={name} {...field} />
+          )}
+        </View>
+      </Later>
     );
   });
 }

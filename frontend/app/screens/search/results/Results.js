@@ -1,6 +1,6 @@
-import { memo, useEffect, useRef } from 'react';
+import { memo } from 'react';
 import { usePagedQuery } from '../../../api';
-import { EmptyState, PagedList } from '../../../components';
+import { EmptyState, PagedList, useSteadyHandler } from '../../../components';
 import { problemText, t } from '../../../locales';
 import { goTo } from '../../../navigation/goTo';
 import { toParams } from '../filters';
@@ -18,7 +18,7 @@ const freshFor = ({ state }) => (state.data?.pages.length > LONG_LIST.pages ? LO
 const LOAD_AHEAD = 2;
 
 // Drawing every card again for each page, tick or sheet would stall a slow phone, so its props stay the same.
-const Result = memo(function Result({ pro, category, guestCount, cuisine, q = '', ticked, actions }) {
+const Result = memo(function Result({ pro, category, guestCount, cuisine, q = '', ticked, onTick, onOpen }) {
   return (
     <ProCard
       pro={pro}
@@ -26,25 +26,21 @@ const Result = memo(function Result({ pro, category, guestCount, cuisine, q = ''
       guestCount={guestCount}
       cuisines={[cuisine, ...cuisinesLike(q)]}
       ticked={ticked}
-      onTick={() => actions.current.tick(pro.id)}
-      onPress={() => actions.current.open(pro.id)}
+      onTick={() => onTick(pro.id)}
+      onPress={() => onOpen(pro.id)}
     />
   );
 });
 
 function useCardRenderer(search, ticks) {
   const { category, guestCount, cuisine, q } = search.filters;
-  const actions = useRef(null);
-
-  function open(id) {
+  const onTick = useSteadyHandler((id) => ticks.cardProps(id).onTick());
+  const onOpen = useSteadyHandler((id) => {
     search.remember();
     goTo('ProDetail', toParams({ ...search.filters, id }));
-  }
-  useEffect(() => {
-    actions.current = { open, tick: (id) => ticks.cardProps(id).onTick() };
   });
 
-  const shared = { category, guestCount, cuisine, q, actions };
+  const shared = { category, guestCount, cuisine, q, onTick, onOpen };
   return function renderCard(pro) {
     return <Result pro={pro} ticked={ticks.ids.includes(pro.id)} {...shared} />;
   };

@@ -16,6 +16,9 @@ import { SearchBox } from './SearchBox';
 import { FiltersButton, Toolbar } from './Toolbar';
 import { useSearch } from './useSearch';
 
+// A sheet would stay on top of the next screen. Asking here spares the rest a redraw on each change of screen.
+const WhileFocused = ({ children }) => (useIsFocused() ? children : null);
+
 /** Its params are the filters, `sort`, and `ask` to begin with the questions of the category's task. */
 export function SearchScreen({ route, navigation }) {
   const search = useSearch({ route, navigation });
@@ -25,19 +28,20 @@ export function SearchScreen({ route, navigation }) {
   const [onMap, setOnMap] = useState(false);
   const [opened, setOpened] = useState(null);
   const asking = route.params?.ask && filters.category ? 'task' : null;
-  const sheet = useIsFocused() ? (opened ?? asking) : null;
+  const sheet = opened ?? asking;
 
   const change = (changes) => search.run(changeFilters(filters, changes));
   const post = () => goTo('JobForm', jobFromSearch(filters));
 
-  function close(next = filters) {
+  function close() {
     setOpened(null);
-    search.run(next);
+    if (route.params?.ask) search.run(filters);
   }
 
   function apply(next) {
     search.remember(next);
-    close(next);
+    setOpened(null);
+    search.run(next);
   }
 
   // The picker is a screen of its own. A sheet of several filters waits for it, and opens again with its draft.
@@ -106,31 +110,33 @@ export function SearchScreen({ route, navigation }) {
         onPost={post}
       />
 
-      <Sheet open={sheet === 'sort'} title={t('search.sort')} onClose={() => close()}>
-        <ChipGroup
-          halves
-          name={t('search.sort')}
-          options={search.sorts.map((value) => ({ value, label: t(`search.sorts.${value}`) }))}
-          value={search.sort}
-          onChange={sortBy}
-        />
-      </Sheet>
-      <Sheet open={sheet === 'recent'} title={t('search.recent.searches')} onClose={() => close()}>
-        <View className="-mx-3.5">
-          <RecentSearches searches={recent} onRun={apply} />
-        </View>
-        <Button variant="link" label={t('search.recent.clearSearches')} onPress={forget} />
-      </Sheet>
-      {sheet && sheet !== 'sort' && sheet !== 'recent' ? (
-        <FilterSheet
-          part={sheet}
-          filters={filters}
-          home={search.home}
-          onPickPlace={pickPlace}
-          onApply={apply}
-          onClose={() => close()}
-        />
-      ) : null}
+      <WhileFocused>
+        <Sheet open={sheet === 'sort'} title={t('search.sort')} onClose={close}>
+          <ChipGroup
+            halves
+            name={t('search.sort')}
+            options={search.sorts.map((value) => ({ value, label: t(`search.sorts.${value}`) }))}
+            value={search.sort}
+            onChange={sortBy}
+          />
+        </Sheet>
+        <Sheet open={sheet === 'recent'} title={t('search.recent.searches')} onClose={close}>
+          <View className="-mx-3.5">
+            <RecentSearches searches={recent} onRun={apply} />
+          </View>
+          <Button variant="link" label={t('search.recent.clearSearches')} onPress={forget} />
+        </Sheet>
+        {sheet && sheet !== 'sort' && sheet !== 'recent' ? (
+          <FilterSheet
+            part={sheet}
+            filters={filters}
+            home={search.home}
+            onPickPlace={pickPlace}
+            onApply={apply}
+            onClose={close}
+          />
+        ) : null}
+      </WhileFocused>
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import { Pressable, View } from 'react-native';
-import { Icon, Text } from '../../../components';
+import { Icon, steady, Text } from '../../../components';
 import { t } from '../../../locales';
 
-function Tool({ icon, label, name = label, onPress }) {
+const Tool = steady(function Tool({ icon, label, name = label, onPress }) {
   return (
     <Pressable
       role="button"
@@ -14,7 +14,7 @@ function Tool({ icon, label, name = label, onPress }) {
       <Text>{label}</Text>
     </Pressable>
   );
-}
+});
 
 /** What to do with the results: sort them, turn the search into a job, or see them on a map. */
 export function Toolbar({ sort, onMap, onSort, onPost, onToggleMap }) {
