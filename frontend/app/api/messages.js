@@ -21,6 +21,8 @@ function toPages(run) {
   return { pages, pageParams: [] };
 }
 
+const NO_MESSAGES = toPages([]);
+
 const newestFirst = (cached) => cached.pages.flat();
 
 function cachedRun(path) {
@@ -61,10 +63,11 @@ async function catchUp(conversationId, signal) {
   return missed || justConnected ? catchUp(conversationId, signal) : toPages(messages);
 }
 
-/** `data` is the messages, newest first. */
-export const useMessages = (conversationId) =>
-  useApiQuery(pathOf(conversationId), undefined, {
-    queryFn: ({ signal }) => catchUp(conversationId, signal),
+/** `data` is the messages, newest first. A thread that is known to have none shows so at once. */
+export const useMessages = ({ id, lastMessage }) =>
+  useApiQuery(pathOf(id), undefined, {
+    queryFn: ({ signal }) => catchUp(id, signal),
+    placeholderData: lastMessage ? undefined : NO_MESSAGES,
     select: newestFirst,
   });
 

@@ -21,7 +21,7 @@ function Waiting({ query }) {
 
 function Thread({ thread }) {
   const { id, other, readOnly, removedPositions } = thread;
-  const messages = useMessages(id);
+  const messages = useMessages(thread);
   const connected = useConnected();
   const typing = useIsTyping(thread);
   const [menuOpen, setMenuOpen] = useState(false);

@@ -1,5 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { HIRER, NO_REPLY, pageOf, PRO, refuse, renderApp, screen, waitFor, within } from '../../../test';
+import {
+  HIRER,
+  NO_REPLY,
+  pageOf,
+  PRO,
+  refuse,
+  renderApp,
+  screen,
+  setOnline,
+  waitFor,
+  within,
+} from '../../../test';
 import { tap, type } from '../../../test/gestures';
 import { APPLICANT, JOB } from '../../../test/jobs';
 import { COOKS, FARIDA, LAKSHMI, RAMESH } from '../../../test/pros';
@@ -74,7 +85,16 @@ describe('Search', () => {
   test('a link with a count that its category cannot serve asks nothing of the server', async () => {
     const server = await open('Search', { category: 'catering', guestCount: '20' });
     await expectText(/For 20, you need a Party Cook/);
-    expect(server.sent('GET /search')).toEqual([]);
+    expect(server.sent('GET /search').filter(({ query }) => query.category)).toEqual([]);
+  });
+
+  test('Home fetches the first results, so the tab opens with them and needs no reply', async () => {
+    const server = await open();
+    await expectSearched(server, { radiusKm: 10 });
+    await setOnline(false);
+    await tap('Search', 'tab');
+    await expectText(LAKSHMI.name);
+    expect(server.sent('GET /search')).toHaveLength(1);
   });
 
   test('the third tick opens Compare and a fourth is refused', async () => {
@@ -157,6 +177,28 @@ describe('Compare', () => {
 });
 
 describe('Profile Detail', () => {
+  test("a result's card stands in for the profile until that arrives", async () => {
+    await open('Search');
+    await expectText(LAKSHMI.name);
+    await setOnline(false);
+    await tap(new RegExp(`^${LAKSHMI.name},`));
+    expect(await screen.findByRole('heading', { name: LAKSHMI.name })).toBeOnTheScreen();
+    await expectText('You are offline. Connect and try again.');
+    expect(screen.queryByRole('button', { name: /favourites/ })).toBeNull();
+
+    await setOnline(true);
+    await expectText(LAKSHMI.bio);
+    expect(screen.getByRole('button', { name: 'Add to favourites' })).toBeOnTheScreen();
+  });
+
+  test('the card gives way when its profile has gone', async () => {
+    await open('Search', undefined, { 'GET /pros/:id': refuse(404, 'not_found') });
+    await tap(new RegExp(`^${LAKSHMI.name},`));
+    await expectText('This profile is no longer available.');
+    expect(screen.queryByRole('button', { name: 'Invite to job' })).toBeNull();
+    expect(await AsyncStorage.getItem('recentlyViewed')).toBeNull();
+  });
+
   test('reviews come a page at a time, and each can be reported', async () => {
     const review = (id, fields) => ({
       id,

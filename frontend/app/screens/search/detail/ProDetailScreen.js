@@ -1,8 +1,19 @@
 import { field } from '@cook/rules';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { api, queryClient, queryKey, useApiQuery, useMe } from '../../../api';
-import { Button, Card, EmptyState, hasData, IconButton, QueryState, Row, Screen } from '../../../components';
+import { api, queryClient, queryKey, useMe } from '../../../api';
+import { usePro } from '../../../api/pros';
+import {
+  Button,
+  Card,
+  EmptyState,
+  hasData,
+  IconButton,
+  NoData,
+  QueryState,
+  Row,
+  Screen,
+} from '../../../components';
 import { useAction } from '../../../forms';
 import { t } from '../../../locales';
 import { goTo } from '../../../navigation/goTo';
@@ -57,31 +68,15 @@ function Actions({ pro, need }) {
   );
 }
 
-function Profile({ pro, need }) {
-  const me = useMe();
-  const hiring = me.role === 'hirer';
-  const canReport = me.id !== pro.id && me.role !== 'moderator';
+function Details({ pro, need, role }) {
+  const hiring = role === 'hirer';
 
   useEffect(() => {
     if (hiring) recentlyViewed.add(pro.id);
   }, [hiring, pro.id]);
 
-  const actions = (
-    <>
-      {hiring ? <FavouriteButton pro={pro} /> : null}
-      {canReport ? (
-        <IconButton
-          icon="report"
-          label={t('search.pro.report')}
-          onPress={() => goTo('Report', { kind: 'user', id: pro.id, userId: pro.id })}
-        />
-      ) : null}
-    </>
-  );
-
   return (
-    <Screen title={pro.name} actions={actions} footer={hiring ? <Actions pro={pro} need={need} /> : null}>
-      <Summary pro={pro} need={need} />
+    <>
       <Gallery pro={pro} />
       <About pro={pro} />
       <ScheduleGrid availability={pro.availability} />
@@ -95,7 +90,35 @@ function Profile({ pro, need }) {
           />
         </Card>
       ) : null}
-      <Reviews pro={pro} canReport={me.role !== 'moderator'} />
+      <Reviews pro={pro} canReport={role !== 'moderator'} />
+    </>
+  );
+}
+
+/** The summary and the actions need only the search's card, so they show before the profile arrives. */
+function Profile({ query, need }) {
+  const { data: pro, isPlaceholderData: onlyCard } = query;
+  const me = useMe();
+  const hiring = me.role === 'hirer';
+  const canReport = me.id !== pro.id && me.role !== 'moderator';
+
+  const actions = (
+    <>
+      {hiring && !onlyCard ? <FavouriteButton pro={pro} /> : null}
+      {canReport ? (
+        <IconButton
+          icon="report"
+          label={t('search.pro.report')}
+          onPress={() => goTo('Report', { kind: 'user', id: pro.id, userId: pro.id })}
+        />
+      ) : null}
+    </>
+  );
+
+  return (
+    <Screen title={pro.name} actions={actions} footer={hiring ? <Actions pro={pro} need={need} /> : null}>
+      <Summary pro={pro} need={need} />
+      {onlyCard ? <NoData query={query} /> : <Details pro={pro} need={need} role={me.role} />}
     </Screen>
   );
 }
@@ -115,13 +138,13 @@ function Gone() {
 export function ProDetailScreen({ route: { params } }) {
   const id = field.id.safeParse(params.id).data;
   const filters = readFilters(params);
-  const query = useApiQuery(`/pros/${id}`, originOf(filters), { enabled: Boolean(id) });
+  const query = usePro(id, { venue: originOf(filters), home: useMe().location });
 
   if (hasData(query)) {
     const need = query.data.categories.includes(filters.category)
       ? filters
       : changeFilters(filters, { category: null });
-    return <Profile pro={query.data} need={need} />;
+    return <Profile query={query} need={need} />;
   }
   return (
     <Screen title={t('search.pro.title')}>

@@ -5,6 +5,7 @@ import { t } from '../../../locales';
 import { formatPlace } from '../../../locales/format';
 import { goTo } from '../../../navigation/goTo';
 import { NotificationBell } from '../../notifications/NotificationBell';
+import { useFirstSearchAhead } from '../results/useSearch';
 import { CategoryTiles } from './CategoryTiles';
 import { NeedHelper } from './NeedHelper';
 import { OpenJobs } from './OpenJobs';
@@ -33,6 +34,7 @@ function Locality({ place }) {
 
 export function HomeScreen() {
   const { name, location } = useMe();
+  useFirstSearchAhead(location);
   return (
     <Screen
       title={t('search.home.greeting', { name: givenName(name) })}
