@@ -44,6 +44,7 @@ test('a direct offer becomes a hire when accepted, and "Hire again" repeats its 
   const cook = await open(pro);
   await tap(cook, 'See the offer', 'Accept', 'Yes, accept');
   await expect(card(cook, 'hire-card')).toContainText(hirer.phone.slice(-5));
+  await expect(card(cook, 'hire-card')).toContainText(hirer.location.locality);
 
   await tap(page, 'Mark completed', 'Yes, it is completed');
   await expectScreen(page, 'Review');

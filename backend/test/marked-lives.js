@@ -112,6 +112,7 @@ async function deal(world, make, hirer, pro) {
     category: 'house_cook',
     startDate: inDays(3),
     note: hirer.mark('offer'),
+    location: { ...hirer.location, locality: hirer.mark('venue') },
   });
   await hirer.put(`/favourites/${pro.id}`);
 

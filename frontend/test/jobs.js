@@ -96,7 +96,7 @@ const terms = {
   rateUnit: 'month',
   menuType: null,
   note: null,
-  hirerPlace: null,
+  location: null,
   createdAt,
 };
 

@@ -21,7 +21,7 @@ const code = z.preprocess(
 export const codeRequest = z.object(contact).check(oneContact);
 export const codeAnswer = z.object({ ...contact, code }).check(oneContact);
 
-const locationInput = z
+export const locationInput = z
   .object({
     ...field.point,
     locality: field.text(LIMITS.locality, { noPhone: true }),

@@ -3,7 +3,7 @@ import { CATEGORY_IDS, guestProblem } from '../categories.js';
 import { LIMITS } from '../limits.js';
 import { MENU_TYPES } from '../lists.js';
 import { END_REASONS, statusesOf } from '../moves.js';
-import { person } from './account.js';
+import { locationInput, person } from './account.js';
 import * as field from './fields.js';
 import {
   endTimeOf,
@@ -49,6 +49,7 @@ export const invitation = z.object({ jobId: z.string(), proId: z.string() });
 export const offerFields = z.object({
   proId: field.id,
   category: field.category,
+  location: field.optional(locationInput).describe("Where the work is. By default, the hirer's location"),
   startDate: field.date,
   ...scheduleFields,
   guestCount: field.typedCount,
@@ -89,12 +90,17 @@ const terms = {
   guestCount: z.int().nullable(),
   rate: z.int().nullable(),
   rateUnit: text,
-  menuType: text.describe('From the offer, as is the note'),
+  menuType: text.describe('From the offer, as are the note and the location'),
   note: text,
-  hirerPlace: z
-    .object({ locality: z.string(), distanceKm: z.number() })
+  location: z
+    .object({
+      lat: z.number(),
+      lng: z.number(),
+      locality: z.string(),
+      distanceKm: z.number().nullable().describe('For the professional'),
+    })
     .nullable()
-    .describe('For the professional, while an offer is open or the hire made from it is active'),
+    .describe('A grid point, never the exact spot'),
   createdAt: field.moment,
 };
 

@@ -81,6 +81,10 @@ create table offers (
   pro_id uuid not null references users on delete cascade,
   status text not null default 'open' check (status in ('open', 'accepted', 'declined', 'withdrawn')),
   category category not null,
+  -- Where the work is: a grid point, never the exact spot.
+  lat float8 not null,
+  lng float8 not null,
+  locality text not null,
   start_date date not null,
   weekdays smallint[] not null default '{}' check (weekdays <@ '{0,1,2,3,4,5,6}'),
   start_time clock_time,
@@ -103,6 +107,7 @@ create table hires (
   id uuid primary key default gen_random_uuid(),
   seq bigserial,
   job_id uuid references jobs on delete set null,
+  offer_id uuid unique references offers on delete set null,
   fills_job boolean not null default false,
   hirer_id uuid references users on delete set null,
   pro_id uuid references users on delete set null,

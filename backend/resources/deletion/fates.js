@@ -92,7 +92,7 @@ export const TABLES = {
     export: (me) => sql`select * from offers where ${me} in (hirer_id, pro_id) order by seq`,
   },
   hires: {
-    links: { job_id: UNLINKED, hirer_id: UNLINKED, pro_id: UNLINKED },
+    links: { job_id: UNLINKED, offer_id: UNLINKED, hirer_id: UNLINKED, pro_id: UNLINKED },
     // The other side keeps the category, dates and status. Either side's reason for ending it may name the user.
     purge: (me) => [
       sql`delete from hires where (hirer_id = ${me} and pro_id is null) or (pro_id = ${me} and hirer_id is null)`,

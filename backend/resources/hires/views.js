@@ -4,8 +4,8 @@ import { newestFirst } from '../../database/paging.js';
 import { notFound } from '../../refusal.js';
 import { jobObject } from '../jobs/heading.js';
 import { otherRole, otherSide, ownSide } from '../moves.js';
+import { presentLocation } from '../offers/location.js';
 import { personAt, presentPerson } from '../people/people.js';
-import { locationAt, presentWhereabouts } from '../people/whereabouts.js';
 
 const selectOwnHires = (ctx) =>
   ctx.db
@@ -14,13 +14,11 @@ const selectOwnHires = (ctx) =>
     .select([
       personAt('hires.hirerId').as('hirer'),
       personAt('hires.proId').as('pro'),
-      locationAt(ctx, 'hires.hirerId').as('hirerPlace'),
       sql`(select phone from users where id = ${sql.ref(`hires.${otherSide(ctx)}`)})`.as('otherPhone'),
       sql`(select ${jobObject(Object.keys(hiredJob.shape))}
            from jobs where id = job_id and deleted_at is null)`.as('job'),
-      sql`(select json_build_object('menuType', menu_type, 'note', note) from offers where id = hires.id)`.as(
-        'offer',
-      ),
+      sql`(select json_build_object('menuType', menu_type, 'note', note, 'lat', lat, 'lng', lng, 'locality', locality)
+           from offers where id = offer_id)`.as('offer'),
       sql`(select json_build_object('id', id, 'stars', stars, 'text', text, 'createdAt', created_at)
            from reviews where hire_id = hires.id)`.as('review'),
     ])
@@ -39,7 +37,7 @@ function present(ctx, row) {
     proId: pro.id,
     job: row.hirer && row.job,
     jobId: row.hirer && row.job && row.jobId,
-    hirerPlace: row.status === 'active' && !row.jobId ? presentWhereabouts(ctx, row.hirerPlace) : null,
+    location: offer && presentLocation(ctx, offer),
     menuType: offer?.menuType ?? null,
     note: offer?.note ?? null,
     endReason: other && row.endReason,

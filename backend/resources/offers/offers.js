@@ -1,5 +1,5 @@
 // A hire with no job starts as an offer. Otherwise anyone could unlock a phone number or leave a review.
-import { istDate, LIMITS, unitOf } from '@cook/rules';
+import { istDate, LIMITS, snap, unitOf } from '@cook/rules';
 import { sql } from 'kysely';
 import { countOf, newestFirst } from '../../database/paging.js';
 import { inTransaction } from '../../database/transaction.js';
@@ -10,9 +10,9 @@ import { requireFit, requireStartDate } from '../jobs/jobs.js';
 import { lockDealing, nextStatus, otherSide, ownSide } from '../moves.js';
 import { notify, toOtherSide } from '../notifications/notifications.js';
 import { lockPair, personAt, presentPerson, reachableBy } from '../people/people.js';
-import { locationAt, presentWhereabouts } from '../people/whereabouts.js';
 import { requireOwnProfile } from '../profiles/own-profile.js';
 import { requireVisiblePro } from '../profiles/pros.js';
+import { presentLocation } from './location.js';
 
 const OFFERING = { max: 100, seconds: 86_400 };
 
@@ -20,11 +20,7 @@ const selectOwnOffers = (ctx) =>
   ctx.db
     .selectFrom('offers')
     .selectAll()
-    .select([
-      personAt('offers.hirerId').as('hirer'),
-      personAt('offers.proId').as('pro'),
-      locationAt(ctx, 'offers.hirerId').as('hirerPlace'),
-    ])
+    .select([personAt('offers.hirerId').as('hirer'), personAt('offers.proId').as('pro')])
     .where(ownSide(ctx), '=', ctx.user.id)
     .where(reachableBy(ctx.user.id, `offers.${otherSide(ctx)}`));
 
@@ -32,8 +28,7 @@ const present = (ctx, offer) => ({
   ...offer,
   hirer: presentPerson(offer.hirer),
   pro: presentPerson(offer.pro),
-  // An old offer must not follow the hirer to a new home.
-  hirerPlace: offer.status === 'open' ? presentWhereabouts(ctx, offer.hirerPlace) : null,
+  location: presentLocation(ctx, offer),
 });
 
 const readOffer = async (ctx, id) =>
@@ -58,7 +53,7 @@ const tell = (ctx, offers, by, extra) =>
     })),
   );
 
-export async function makeOffer(ctx, input) {
+export async function makeOffer(ctx, { location, ...input }) {
   requireStartDate(ctx, input);
   await lockPair(ctx, input.proId);
   requireFit(await requireVisiblePro(ctx, input.proId), input);
@@ -69,9 +64,17 @@ export async function makeOffer(ctx, input) {
   await throttle(ctx, 'offering', ctx.user.id, OFFERING);
 
   const rateUnit = unitOf(input.category, input.rate, input.rateUnit);
+  const place = location ?? ctx.user;
   const offer = await ctx.db
     .insertInto('offers')
-    .values({ ...input, rateUnit, hirerId: ctx.user.id, createdAt: ctx.now() })
+    .values({
+      ...input,
+      ...snap(place),
+      locality: place.locality,
+      rateUnit,
+      hirerId: ctx.user.id,
+      createdAt: ctx.now(),
+    })
     .returningAll()
     .executeTakeFirst();
   await tell(ctx, [offer], 'hirer');
@@ -90,14 +93,19 @@ export async function endOffers(ctx, which, { status, by, hireId }) {
   await tell(ctx, ended, by, { hireId });
 }
 
+async function accept(ctx, offer) {
+  // It is over with its start date, even before the timer has ended it.
+  if (offer.startDate < istDate(ctx.now())) throw conflict();
+  requireFit(await requireOwnProfile(ctx), offer);
+  return startHire(ctx, offer, { offerId: offer.id });
+}
+
 /** Gives the offer, or for `accept`, the hire. */
 export async function moveOffer(ctx, id, move) {
   const query = ctx.db.selectFrom('offers').selectAll().where('id', '=', id);
   const offer = await lockDealing(ctx, query, { reachable: true });
   const status = nextStatus(ctx, 'offer', move, offer);
-  if (move === 'accept') requireFit(await requireOwnProfile(ctx), offer);
-  // The hire takes the offer's id, which leads back to its menu and note.
-  const hireId = move === 'accept' ? await startHire(ctx, offer, { id }) : undefined;
+  const hireId = move === 'accept' ? await accept(ctx, offer) : undefined;
   await endOffers(ctx, sql`id = ${id}`, { status, by: ctx.user.role, hireId });
   return hireId ? readHire(ctx, hireId) : readOffer(ctx, id);
 }

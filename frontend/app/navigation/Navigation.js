@@ -42,7 +42,7 @@ function Screens({ audience }) {
     <NavigationContainer ref={navigationRef} linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
       <SheetHost>
         <Stack.Navigator initialRouteName={layout.start} screenOptions={NO_HEADER}>
-          {layout.tabs.length > 0 && (
+          {layout.tabs.length > 0 ? (
             <Stack.Screen name="Tabs">
               {() => (
                 <Tabs.Navigator
@@ -53,7 +53,7 @@ function Screens({ audience }) {
                 </Tabs.Navigator>
               )}
             </Stack.Screen>
-          )}
+          ) : null}
           {screensOf(Stack, layout.stack)}
         </Stack.Navigator>
       </SheetHost>

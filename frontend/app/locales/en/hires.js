@@ -10,7 +10,6 @@ export default {
     },
     pro: { message: 'Work that you are hired for shows here, with the hirer’s number.', action: 'Find jobs' },
   },
-  hirerIn: 'Hirer is in %{place}',
   dial: 'Dial %{phone}',
   noPhone: 'There is no phone number to show. Use chat to reach them.',
   former: 'This person has left. Only this record remains.',
@@ -49,9 +48,7 @@ export default {
     rate: 'Your offer (optional)',
     listed: 'Their listed rate is %{rate}.',
     noteExample: 'The food, and anything else they should know',
-    placeShown:
-      'They see that you are in %{place}, but not your address. If the work is elsewhere, say where.',
-    venueNote: 'The work is in %{place}.',
+    placeHint: 'They see the locality, not the exact spot.',
     noDays: 'With no day chosen, it is for one day.',
     send: 'Send offer',
     sent: 'Your offer is sent to %{name}.',

@@ -93,7 +93,18 @@ function ActiveMoves({ hire, role, name }) {
 /** What a hirer can do once the hire is over. */
 function NextSteps({ hire }) {
   const { id, proId, jobId, job, category, guestCount, weekdays, startTime, endTime, rate, rateUnit } = hire;
-  const work = { category, guestCount, menuType: hire.menuType, weekdays, startTime, endTime };
+  const { lat, lng, locality } = hire.location ?? {};
+  const work = {
+    lat,
+    lng,
+    locality,
+    category,
+    guestCount,
+    menuType: hire.menuType,
+    weekdays,
+    startTime,
+    endTime,
+  };
   const reopens = hire.status === 'cancelled' && job && canReopen({ ...job, startDate: hire.startDate });
   const sameJob = jobId ? { copyOf: jobId } : toParams({ ...work, budget: rate, budgetUnit: rateUnit });
 

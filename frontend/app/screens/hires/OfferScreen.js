@@ -26,17 +26,18 @@ import {
 } from '../../components';
 import { useAppForm, useLeaveGuard } from '../../forms';
 import { t, termOptions } from '../../locales';
-import { formatRate, placeName } from '../../locales/format';
+import { formatRate } from '../../locales/format';
 import { AmountField } from '../jobs/AmountField';
 import { ComingDateField } from '../jobs/dates';
 import { readFields, startDateOf } from '../jobs/form/draft';
 import { DaysField, HoursField, hoursOf, MONDAY_TO_SATURDAY } from '../jobs/hours';
 import { LoadedScreen } from '../jobs/LoadedScreen';
 import { whyNotFit } from '../jobs/misfitText';
+import { LocationField } from '../place/LocationField';
 import { jobFromSearch, placeOf, readFilters } from '../search/filters';
 
 /** A link's params may hold the terms of an earlier hire, or what a search asked for. */
-function startingTerms(pro, params) {
+function startingTerms(pro, params, home) {
   const search = readFilters(params);
   const mealTime = search.meals?.length === 1 && TIME_PRESETS[MEAL_PRESETS[search.meals[0]]];
   const { category, ...given } = readFields(offerFields, {
@@ -47,8 +48,8 @@ function startingTerms(pro, params) {
   return {
     weekdays: MONDAY_TO_SATURDAY,
     startDate: null,
-    note: search.locality && t('hires.offer.venueNote', { place: placeName(search.locality) }),
     ...given,
+    location: placeOf(search, home),
     category: pro.categories.includes(category) ? category : pro.categories[0],
   };
 }
@@ -61,10 +62,10 @@ function offerFrom(draft) {
 }
 
 function OfferForm({ pro, params, onSent }) {
-  const { location } = useMe();
+  const me = useMe();
   const form = useAppForm({
     schema: offerInput,
-    defaultValues: startingTerms(pro, params),
+    defaultValues: startingTerms(pro, params, me.location),
     prepare: offerFrom,
     send: (offer) => api.post('/offers', offer),
     onSuccess: () => {
@@ -74,7 +75,7 @@ function OfferForm({ pro, params, onSent }) {
   });
   useLeaveGuard(form);
 
-  const { category, guestCount, menuType } = form.values;
+  const { category, guestCount, menuType, location } = form.values;
   const guests = guestProblem(category, guestCount) ? null : readNumber(guestCount);
   const why = whyNotFit(pro, { category, guestCount: guests, menuType });
   const listed = rateFor(pro, category);
@@ -120,6 +121,7 @@ function OfferForm({ pro, params, onSent }) {
           onChange={(date) => form.set('startDate', date ?? '')}
         />
         <HoursField {...hoursOf(form)} />
+        <LocationField hint={t('hires.offer.placeHint')} {...form.field('location')} />
       </Card>
       <Card icon="tag" title={t('jobs.form.pay')}>
         <AmountField
@@ -127,14 +129,13 @@ function OfferForm({ pro, params, onSent }) {
           hint={listed && t('hires.offer.listed', { rate: formatRate(listed.amount, listed.unit) })}
           category={category}
           guestCount={guestCount}
-          place={placeOf(readFilters(params), location)}
+          place={location}
           amount={form.field('rate')}
           unit={form.field('rateUnit')}
         />
         <TextArea
           label={t('jobs.detail.note')}
           placeholder={t('hires.offer.noteExample')}
-          hint={t('hires.offer.placeShown', { place: placeName(location.locality) })}
           limit={LIMITS.note}
           {...form.field('note')}
         />

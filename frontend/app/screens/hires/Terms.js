@@ -10,12 +10,8 @@ import { titleOf } from '../jobs/title';
 /** The other side of an offer or a hire. */
 export const otherSide = (deal, role) => (role === 'hirer' ? deal.pro : deal.hirer);
 
-/** A job has a place. An offer has only the hirer's, which is not always where the work is. */
-function whereText({ job, hirerPlace }) {
-  if (!hirerPlace) return placeName(job?.locality);
-  const { locality, distanceKm } = hirerPlace;
-  return joinFacts(t('hires.hirerIn', { place: placeName(locality) }), formatDistance(distanceKm));
-}
+const whereText = ({ locality, distanceKm }) =>
+  joinFacts(placeName(locality), distanceKm != null && formatDistance(distanceKm));
 
 /** What an offer or a hire is for, beside the picture of `person`. */
 export function Terms({ deal, person }) {
@@ -24,7 +20,6 @@ export function Terms({ deal, person }) {
   const estimate = estimateText(rate, rateUnit, deal.guestCount);
   return (
     <View className="gap-1">
-      {' '}
       <View className="flex-row items-center gap-3">
         <View className="flex-1 gap-0.5">
           <Text variant="label">{job ? titleOf(job) : formatWork(deal)}</Text>
@@ -41,7 +36,7 @@ export function Terms({ deal, person }) {
         </View>
         <Avatar name={person.former ? null : nameOf(person)} url={person.avatarUrl} />
       </View>
-      <Fact icon="location">{whereText(deal)}</Fact>
+      <Fact icon="location">{whereText(deal.location ?? job ?? {})}</Fact>
       <Fact icon="note">{deal.note}</Fact>
     </View>
   );

@@ -93,20 +93,24 @@ test.each([
   expect(['Accept', 'Decline', 'Withdraw'].filter(buttonNamed)).toEqual(moves);
 });
 
-test('a professional sees where the hirer is before answering an offer', async () => {
-  const offer = { ...OFFER, hirerPlace: { locality: 'Domlur', distanceKm: 2.34 } };
+test('a professional sees where the work is before answering an offer', async () => {
+  const offer = { ...OFFER, location: { lat: 12.96, lng: 77.64, locality: 'Domlur', distanceKm: 2.34 } };
   await openHires(PRO, null, { 'GET /offers': pageOf([offer]) });
-  expect(await screen.findByText('Hirer is in Domlur · 2.3 km')).toBeOnTheScreen();
+  expect(await screen.findByText('Domlur · 2.3 km')).toBeOnTheScreen();
 });
 
-test('an offer made from a search around a venue names the venue in its note', async () => {
-  await renderApp({
+test('an offer made from a search around a venue is for that venue', async () => {
+  const server = await renderApp({
     as: HIRER,
     screen: 'Offer',
     params: { proId: PRO.id, locality: 'Whitefield', lat: '12.97', lng: '77.75' },
     replies: { 'GET /pros/:id': { ...APPLICANT.pro, favourite: false, canCall: false } },
   });
-  expect(await screen.findByDisplayValue('The work is in Whitefield.')).toBeOnTheScreen();
+  await tap('Send offer');
+  await screen.findByText('Your offer is sent to Lakshmi Iyer.');
+  expect(server.sent('POST /offers')).toMatchObject([
+    { body: { location: { locality: 'Whitefield', lat: 12.97, lng: 77.75 } } },
+  ]);
 });
 
 test('a hire shows a proposed title in the reader’s language', async () => {
