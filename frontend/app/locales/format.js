@@ -96,6 +96,10 @@ export const placeName = (name) => (name && currentLanguage() === 'hi' ? hindiPl
 export const formatPlace = ({ locality, city }) =>
   [...new Set([locality, city].map(placeName))].filter(Boolean).join(', ');
 
+/** "Domlur · 2.3 km", or the locality alone where no distance is given. */
+export const formatWhere = ({ locality, distanceKm }) =>
+  joinFacts(placeName(locality), distanceKm != null && formatDistance(distanceKm));
+
 /** Joins the facts that are present with a middle dot. */
 export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Avatar, Text } from '../../components';
 import { t, term } from '../../locales';
-import { formatDate, formatDistance, formatRate, joinFacts, placeName } from '../../locales/format';
+import { formatDate, formatRate, formatWhere, joinFacts } from '../../locales/format';
 import { formatWhen, formatWork } from '../../locales/jobText';
 import { estimateText } from '../jobs/AmountField';
 import { Fact, nameOf } from '../jobs/parts';
@@ -9,9 +9,6 @@ import { titleOf } from '../jobs/title';
 
 /** The other side of an offer or a hire. */
 export const otherSide = (deal, role) => (role === 'hirer' ? deal.pro : deal.hirer);
-
-const whereText = ({ locality, distanceKm }) =>
-  joinFacts(placeName(locality), distanceKm != null && formatDistance(distanceKm));
 
 /** What an offer or a hire is for, beside the picture of `person`. */
 export function Terms({ deal, person }) {
@@ -36,7 +33,7 @@ export function Terms({ deal, person }) {
         </View>
         <Avatar name={person.former ? null : nameOf(person)} url={person.avatarUrl} />
       </View>
-      <Fact icon="location">{whereText(deal.location ?? job ?? {})}</Fact>
+      <Fact icon="location">{formatWhere(deal.location ?? job ?? {})}</Fact>
       <Fact icon="note">{deal.note}</Fact>
     </View>
   );

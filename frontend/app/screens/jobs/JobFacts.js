@@ -2,23 +2,21 @@ import { CATEGORIES } from '@cook/rules';
 import { View } from 'react-native';
 import { detailText, Text } from '../../components';
 import { t, term } from '../../locales';
-import { formatDate, formatDistance, formatRate, joinFacts, placeName } from '../../locales/format';
+import { formatDate, formatRate, formatWhere, joinFacts } from '../../locales/format';
 import { formatWhen, formatWork } from '../../locales/jobText';
 import { estimateText } from './AmountField';
 import { Fact } from './parts';
 
 /** What, when, where and for how much. */
 export function JobFacts({ job }) {
-  const { budget, budgetUnit, distanceKm } = job;
+  const { budget, budgetUnit } = job;
   return (
     <View className="gap-1.5">
       <Fact icon="briefcase">{formatWork(job)}</Fact>
       <Fact icon="calendar">
         {joinFacts(formatWhen(job), job.recurring && t('jobs.startsOn', { date: formatDate(job.startDate) }))}
       </Fact>
-      <Fact icon="location">
-        {joinFacts(placeName(job.locality), distanceKm !== undefined && formatDistance(distanceKm))}
-      </Fact>
+      <Fact icon="location">{formatWhere(job)}</Fact>
       <Fact icon="tag">
         {budget
           ? joinFacts(formatRate(budget, budgetUnit), estimateText(budget, budgetUnit, job.guestCount))
